@@ -1,0 +1,25 @@
+// These packages ship untranspiled modules, so Babel must transform them.
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@maplibre',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/__tests__/**/*.test.{js,jsx}'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/mockNativeModules.js'],
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first render of a run waits for Babel to transform React Native.
+  testTimeout: 120_000,
+};
