@@ -1,0 +1,17 @@
+import { createStore } from 'zustand/vanilla';
+
+/** Collects the failures of the persisted stores, so that the UI reports them in one component. */
+export function createStorageStatusStore() {
+  return createStore((set, get) => ({
+    writeErrorCount: 0,
+    unreadableKeys: [],
+
+    reportWriteError() {
+      set({ writeErrorCount: get().writeErrorCount + 1 });
+    },
+
+    reportUnreadableKey(key) {
+      set({ unreadableKeys: [...get().unreadableKeys, key] });
+    },
+  }));
+}
