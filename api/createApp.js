@@ -1,0 +1,65 @@
+import express from 'express';
+import { rateLimit } from 'express-rate-limit';
+import helmet from 'helmet';
+
+import { createRequestLogger } from './logging.js';
+import { createDatasetHandler, createVersionHandler } from './routes/dataRoutes.js';
+import { HttpError, sendError } from './routes/errors.js';
+import { createHealthHandler } from './routes/healthRoute.js';
+import { createNoticesHandler } from './routes/noticesRoute.js';
+import { createSearchHandler } from './routes/searchRoute.js';
+
+const RATE_LIMIT_WINDOW_MS = 60_000;
+
+function disableCaching(_request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+function rejectRequestBody(request, response, next) {
+  if (Number(request.get('Content-Length')) > 0 || request.get('Transfer-Encoding')) {
+    // Otherwise Node would read the whole body in order to reuse the connection.
+    response.set('Connection', 'close');
+    throw new HttpError(413, 'body_not_allowed', 'No route accepts a request body.');
+  }
+  next();
+}
+
+function rejectUnknownRoute() {
+  throw new HttpError(404, 'not_found', 'No route matches this method and path.');
+}
+
+function createRateLimiter(limit) {
+  return rateLimit({
+    windowMs: RATE_LIMIT_WINDOW_MS,
+    limit,
+    standardHeaders: 'draft-7',
+    legacyHeaders: false,
+    handler: (_request, _response, next) =>
+      next(new HttpError(429, 'rate_limited', `The limit is ${limit} requests per minute.`)),
+  });
+}
+
+export function createApp({
+  pool,
+  datasetCache,
+  noticeFeed,
+  logger,
+  rateLimitPerMinute,
+  trustProxy,
+}) {
+  const app = express();
+  app.set('trust proxy', trustProxy);
+  // Only the dataset is cacheable, and its ETag is computed once per version.
+  app.disable('etag');
+
+  app.use(createRequestLogger(logger), helmet(), disableCaching, rejectRequestBody);
+  app.get('/health', createHealthHandler(pool));
+  app.use(createRateLimiter(rateLimitPerMinute));
+  app.get('/data/version', createVersionHandler(datasetCache));
+  app.get('/data/institutions.json', createDatasetHandler(datasetCache));
+  app.get('/search', createSearchHandler(datasetCache));
+  app.get('/notices', createNoticesHandler(noticeFeed));
+  app.use(rejectUnknownRoute, sendError);
+  return app;
+}
