@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy.js';
 import orderBy from 'lodash/orderBy.js';
 import union from 'lodash/union.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -15,9 +16,12 @@ const MAX_REMOVED_ID_COUNT = 1000;
 export function mergeMessage(state, message) {
   const removedIds = union(message.retractedIds, state.removedIds);
   const removedIdSet = new Set(removedIds);
-  const unreadNotices = message.notices.map((notice) => ({ ...notice, read: false }));
+  // The feed is oldest first; reversing it makes the later notice win a tie on `sentAt`.
+  const addedNotices = differenceBy(uniqBy(message.notices, 'id'), state.notices, 'id')
+    .map((notice) => ({ ...notice, read: false }))
+    .reverse();
   const notices = orderBy(
-    uniqBy([...state.notices, ...unreadNotices], 'id').filter(({ id }) => !removedIdSet.has(id)),
+    [...addedNotices, ...state.notices].filter(({ id }) => !removedIdSet.has(id)),
     ({ sentAt }) => Date.parse(sentAt),
     'desc',
   );
