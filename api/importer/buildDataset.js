@@ -1,0 +1,90 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { institutionSchema } from '@baeumgil/core';
+import partition from 'lodash/partition.js';
+
+import { OperatorError } from '../OperatorError.js';
+import { sortInstitutions } from '../sortInstitutions.js';
+import { applyCorrections } from './corrections/applyCorrections.js';
+import { readCorrections } from './corrections/readCorrections.js';
+import { createCandidates } from './createCandidates.js';
+import { createContactResolver } from './createContactResolver.js';
+import { createCoordinateResolver } from './createCoordinateResolver.js';
+import { createLocationIndex } from './createLocationIndex.js';
+import { readOfficialSources } from './files/readOfficialSources.js';
+import { joinClassCounts } from './joinClassCounts.js';
+import { joinDisabilityAreas } from './joinDisabilityAreas.js';
+import { createReport } from './report/createReport.js';
+import { createServedDistrictResolver, reportCoverageGaps } from './servedDistricts.js';
+
+const CORRECTIONS_FILE_NAME = /^corrections\.(csv|xlsx)$/i;
+/** Hidden files, Excel's lock files and Windows Explorer's metadata. */
+const SYSTEM_FILE_NAME = /^(\.|~\$|thumbs\.db$|desktop\.ini$)/i;
+
+const builtInstitutionSchema = institutionSchema.omit({ updatedAt: true });
+
+async function listInputFiles(directory) {
+  const entries = await readdir(directory, { withFileTypes: true }).catch((error) => {
+    throw new OperatorError(`Cannot read directory ${directory}: ${error.code}`, { cause: error });
+  });
+  return entries
+    .filter((entry) => !entry.isDirectory() && !SYSTEM_FILE_NAME.test(entry.name))
+    .map((entry) => path.join(directory, entry.name))
+    .sort();
+}
+
+function isListed({ kind, specialClassCount, isAdded }) {
+  return kind !== 'class' || specialClassCount > 0 || isAdded;
+}
+
+function reportMissingStatistics(candidates, report) {
+  for (const candidate of candidates) {
+    if (candidate.kind === 'school' && !candidate.disabilityAreas?.length) {
+      report.add('missing-disability-area', candidate);
+    }
+    if (!isListed(candidate) && candidate.specialClassCount === undefined) {
+      report.add('missing-class-count', candidate);
+    }
+  }
+}
+
+/** Unlisted candidates still supply area codes, reference points and education offices. */
+function resolveListedCandidates(candidates, locationIndex, report) {
+  const resolveContacts = createContactResolver(candidates, report);
+  const resolveCoordinates = createCoordinateResolver(candidates, locationIndex, report);
+  const resolveServedDistricts = createServedDistrictResolver(candidates);
+  return candidates.filter(isListed).map((candidate) => ({
+    ...candidate,
+    ...resolveContacts(candidate),
+    ...resolveCoordinates(candidate),
+    ...(candidate.kind === 'center' && { servedDistricts: resolveServedDistricts(candidate) }),
+  }));
+}
+
+/**
+ * Builds `{institutions, problems}` from the official files and corrections in `directory`.
+ * The institutions are sorted and have no `updatedAt`. Throws an OperatorError for unusable input.
+ */
+export async function buildDataset(directory) {
+  const report = createReport();
+  const [correctionPaths, sourcePaths] = partition(await listInputFiles(directory), (filePath) =>
+    CORRECTIONS_FILE_NAME.test(path.basename(filePath)),
+  );
+  const corrections = (await Promise.all(correctionPaths.map(readCorrections))).flat();
+  const sources = await readOfficialSources(sourcePaths, report);
+  const locationIndex = createLocationIndex(sources.locations);
+
+  let candidates = createCandidates(sources, locationIndex, report);
+  candidates = joinClassCounts(candidates, sources, report);
+  candidates = joinDisabilityAreas(candidates, sources.disabilityAreas, report);
+  candidates = applyCorrections(candidates, corrections, report);
+  reportMissingStatistics(candidates, report);
+
+  const listedCandidates = resolveListedCandidates(candidates, locationIndex, report);
+  reportCoverageGaps(listedCandidates, report);
+
+  // Parsing drops the working fields and fixes the order of the keys.
+  const institutions = listedCandidates.map((candidate) => builtInstitutionSchema.parse(candidate));
+  return { institutions: sortInstitutions(institutions), problems: report.listProblems() };
+}

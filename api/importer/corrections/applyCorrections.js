@@ -1,0 +1,66 @@
+import { CENTER_CATEGORIES, SCHOOL_LEVELS, SPECIAL_SCHOOL_CATEGORY } from '@baeumgil/core';
+import sortBy from 'lodash/sortBy.js';
+
+import { createNameId } from '../institutionIds.js';
+import { parseAddress } from '../values/parseAddress.js';
+import { createCorrectionError } from './readCorrections.js';
+
+/** Lets a `set` refer to an added or excluded institution wherever its row is. */
+const ACTION_ORDER = ['add', 'set', 'exclude'];
+
+const CATEGORIES_BY_KIND = {
+  school: [SPECIAL_SCHOOL_CATEGORY],
+  class: SCHOOL_LEVELS,
+  center: CENTER_CATEGORIES,
+};
+
+function setValues(candidate, correction) {
+  const { values } = correction;
+  const correctedCandidate = {
+    ...candidate,
+    ...(values.address && parseAddress(values.address)),
+    ...(values.kind === 'school' && { category: SPECIAL_SCHOOL_CATEGORY }),
+    ...values,
+  };
+
+  const { kind, category } = correctedCandidate;
+  if (!CATEGORIES_BY_KIND[kind].includes(category)) {
+    const categories = CATEGORIES_BY_KIND[kind].join(', ');
+    throw createCorrectionError(correction, `category of a ${kind} must be one of ${categories}`);
+  }
+  return correctedCandidate;
+}
+
+function createAddedCandidate(correction) {
+  const { targetId, fileName, lineNumber } = correction;
+  const blankCandidate = { phone: '', fax: '', homepage: '', sourcePoint: null, isAdded: true };
+  const candidate = setValues({ ...blankCandidate, fileName, lineNumber }, correction);
+  return { ...candidate, id: targetId || createNameId(candidate) };
+}
+
+/**
+ * Returns the candidates after `corrections`. A correction that newer official files have made
+ * obsolete is reported and does not fail the build.
+ */
+export function applyCorrections(candidates, corrections, report) {
+  const candidatesById = new Map(candidates.map((candidate) => [candidate.id, candidate]));
+
+  for (const correction of sortBy(corrections, ({ action }) => ACTION_ORDER.indexOf(action))) {
+    const { action, targetId } = correction;
+    if (action === 'add') {
+      const candidate = createAddedCandidate(correction);
+      if (candidatesById.has(candidate.id)) {
+        report.add('unused-correction', correction, `id ${candidate.id} already exists`);
+      } else {
+        candidatesById.set(candidate.id, candidate);
+      }
+    } else if (!candidatesById.has(targetId)) {
+      report.add('unused-correction', correction, `id ${targetId} does not exist`);
+    } else if (action === 'set') {
+      candidatesById.set(targetId, setValues(candidatesById.get(targetId), correction));
+    } else {
+      candidatesById.delete(targetId);
+    }
+  }
+  return [...candidatesById.values()];
+}
