@@ -11,7 +11,8 @@ export * from './topics.js';
 export { buildResultSections } from './search/buildResultSections.js';
 export { EMPTY_FILTERS, filterInstitutions } from './search/filters.js';
 export { findHighlightRanges } from './search/findHighlightRanges.js';
-export { findMatchGroups, groupHostedMatches, MAX_QUERY_LENGTH } from './search/matchGroups.js';
+export { findMatchGroups, groupHostedMatches } from './search/matchGroups.js';
+export { MAX_QUERY_LENGTH } from './search/normalizeText.js';
 export {
   createSearchIndex,
   getInstitution,

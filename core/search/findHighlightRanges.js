@@ -1,4 +1,4 @@
-import { IGNORED_CHARACTERS, parseQueryWords } from './normalizeText.js';
+import { IGNORED_CHARACTERS, MAX_QUERY_LENGTH, parseQueryWords } from './normalizeText.js';
 
 const SEPARATOR_PATTERN = `[\\s${IGNORED_CHARACTERS}]*`;
 
@@ -16,7 +16,7 @@ function findRanges(text, words) {
  */
 export function findHighlightRanges(text, query) {
   const words = parseQueryWords(query);
-  if (words.length === 0) {
+  if (words.length === 0 || query.length > MAX_QUERY_LENGTH) {
     return [];
   }
   const wholeQueryRanges = findRanges(text, [words.join('')]);

@@ -1,9 +1,6 @@
 import { matchArea, matchComposing, matchSimilar, matchSubstring } from './matchers.js';
-import { parseQueryWords } from './normalizeText.js';
+import { MAX_QUERY_LENGTH, parseQueryWords } from './normalizeText.js';
 import { createSearchIndex, getKeyTables, listInstitutions } from './searchIndex.js';
-
-/** Far above the longest name; bounds the size of the patterns that are built from a query. */
-export const MAX_QUERY_LENGTH = 100;
 
 const EXACT_MATCHERS = [
   ['substring', matchSubstring],

@@ -3,51 +3,63 @@
 
 import { buildAbbreviationPattern } from './abbreviations.js';
 import { buildComposingPattern } from './buildComposingPattern.js';
-import { findRows } from './keyTable.js';
+import { findRowsContaining, findRowsMatching } from './keyTable.js';
 
 /** A shorter query is within one edit of too many names. */
 const MIN_SIMILAR_QUERY_LENGTH = 4;
 
 /** The name contains the query, which may be abbreviated. */
 export function matchSubstring({ names }, words) {
-  return findRows(names, buildAbbreviationPattern(words.join('')));
+  return findRowsMatching(names, buildAbbreviationPattern(words.join('')));
 }
 
 /** The name contains the query's initial consonants, or a completion of its last syllable. */
 export function matchComposing({ names }, words) {
-  return findRows(names, buildComposingPattern(words.join('')));
+  return findRowsMatching(names, buildComposingPattern(words.join('')));
 }
 
-function findWordRows({ names, areas }, word) {
+function createWordPredicate({ names, areas }, word, buildNamePattern) {
+  const nameExpression = new RegExp(buildNamePattern(word));
   // An area must start with the word: 대구 is not 해운대구, and 양주 is not 남양주.
-  const areaPattern = `${word}(?<![가-힣]${word})`;
-  return [...findRows(names, buildAbbreviationPattern(word)), ...findRows(areas, areaPattern)];
-}
-
-function intersectRows(rows, otherRows) {
-  const rowSet = new Set(rows);
-  return otherRows.filter((row) => rowSet.has(row));
+  const areaExpression = new RegExp(`${word}(?<![가-힣]${word})`);
+  return (row) => nameExpression.test(names.keys[row]) || areaExpression.test(areas.keys[row]);
 }
 
 /** Each word is in the name, the address, the region's name or a served district. */
 export function matchArea(keyTables, words) {
-  const rows = words.map((word) => findWordRows(keyTables, word)).reduce(intersectRows);
-  return [...new Set(rows)].sort((left, right) => left - right);
+  const leadingWords = words.slice(0, -1);
+  // The names that contain a single word are already matches of `matchSubstring`.
+  const nameRows = leadingWords.length > 0 ? matchSubstring(keyTables, [words[0]]) : [];
+  let rows = nameRows.concat(findRowsContaining(keyTables.areas, words[0]));
+  for (const word of new Set(leadingWords)) {
+    rows = rows.filter(createWordPredicate(keyTables, word, buildAbbreviationPattern));
+  }
+
+  const filterByLastWord = (buildNamePattern) =>
+    rows.filter(createWordPredicate(keyTables, words.at(-1), buildNamePattern));
+  const literalRows = filterByLastWord(buildAbbreviationPattern);
+  const matchedRows =
+    literalRows.length > 0 ? literalRows : filterByLastWord(buildComposingPattern);
+  return [...new Set(matchedRows)].sort((left, right) => left - right);
 }
 
-/** The name differs from the query by one wrong, missing or extra syllable. */
+/** The character at `index` is extra, is wrong, or lacks one character before it. */
+function buildEditPattern(text, index) {
+  return `${text.slice(0, index)}(?:|.|.${text[index]})${text.slice(index + 1)}`;
+}
+
+/** A whole name or, failing that, a part of one is one wrong, missing or extra syllable away. */
 export function matchSimilar({ names }, words) {
   const text = words.join('');
   if (text.length < MIN_SIMILAR_QUERY_LENGTH) {
     return [];
   }
+  // With the first character factored out, most offsets fail on two alternatives, not one per edit.
   const tail = text.slice(1);
-  const tailEdits = tail
-    .split('')
-    .map(
-      (character, index) => `${tail.slice(0, index)}(?:.${character}?)?${tail.slice(index + 1)}`,
-    );
+  const tailEdits = tail.split('').map((_character, index) => buildEditPattern(tail, index));
   const editedTailPattern = `${text[0]}(?:${tailEdits.join('|')})`;
-  const wholeNameRows = findRows(names, `^(?:${editedTailPattern}|.?${tail})$`);
-  return wholeNameRows.length > 0 ? wholeNameRows : findRows(names, `${editedTailPattern}|${tail}`);
+  const wholeNameRows = findRowsMatching(names, `^(?:${editedTailPattern}|.?${tail})$`);
+  return wholeNameRows.length > 0
+    ? wholeNameRows
+    : findRowsMatching(names, `${editedTailPattern}|${tail}`);
 }

@@ -1,5 +1,8 @@
 import { getChoseong } from 'es-hangul';
 
+/** Far above the longest name; bounds the size of the patterns that are built from a query. */
+export const MAX_QUERY_LENGTH = 100;
+
 /**
  * The body of a character class: punctuation, symbols and invisible characters. It holds every
  * regular-expression metacharacter, so normalized text is safe inside a pattern.

@@ -41,8 +41,8 @@ export function listInstitutions(searchIndex, kind) {
   );
 }
 
-function getAreaText({ region, address, servedDistricts = [] }) {
-  return `${REGION_WORDS.get(region)} ${address} ${servedDistricts.join(' ')}`;
+function getAreaText({ region, address, servedDistricts }) {
+  return `${REGION_WORDS.get(region)} ${address} ${servedDistricts?.join(' ') ?? ''}`;
 }
 
 /** Returns the `names` and `areas` key tables, whose rows are those of `listInstitutions`. */
