@@ -1,7 +1,7 @@
 const COUNTRY_CODE_PATTERN = /^\s*\+82[\s.-]*0?/;
 
 const SEPARATOR = '[\\s.)-]*';
-const AREA_CODE_NUMBER = `0(?:2|50\\d|[13-8]\\d)${SEPARATOR}\\d{3,4}${SEPARATOR}\\d{4}`;
+const AREA_CODE_NUMBER = `0(?:2|[35]0\\d|[13-8]\\d)${SEPARATOR}\\d{3,4}${SEPARATOR}\\d{4}`;
 const NATIONWIDE_NUMBER = `1[568]\\d{2}${SEPARATOR}\\d{4}`;
 const FIRST_NUMBER_PATTERN = new RegExp(`^\\D*(${AREA_CODE_NUMBER}|${NATIONWIDE_NUMBER})(?!\\d)`);
 
