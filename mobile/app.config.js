@@ -84,6 +84,8 @@ export default function createAppConfig({ projectRoot }) {
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         CFBundleAllowMixedLocalizations: true,
+        // linkingService calls canOpenURL to detect a device without a dialer.
+        LSApplicationQueriesSchemes: ['tel'],
         NSAppTransportSecurity: {
           NSAllowsArbitraryLoads: false,
           NSAllowsLocalNetworking: !isRelease,
