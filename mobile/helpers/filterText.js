@@ -1,0 +1,16 @@
+export function hasActiveFilter({ disabilityTypes, levels, region }) {
+  return disabilityTypes.length > 0 || levels.length > 0 || region !== null;
+}
+
+export function listLevelNames(t, { levels }) {
+  return levels.map((level) => t(`categories.${level}`));
+}
+
+export function listDisabilityTypeNames(t, { disabilityTypes }) {
+  return disabilityTypes.map((type) => t(`disabilityAreas.${type}`));
+}
+
+export function formatAreaFilter(t, { region, district }) {
+  if (!region) return t('area.nationwide');
+  return [t(`regions.${region}`), district].filter(Boolean).join(' ');
+}

@@ -1,0 +1,9 @@
+/** Joins the non-empty `parts` for display. */
+export function joinVisibleParts(parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty `parts` for an accessibility label. */
+export function joinSpokenParts(parts) {
+  return parts.filter(Boolean).join(', ');
+}
