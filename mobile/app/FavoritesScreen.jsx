@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+
+import { Footnote } from '../components/common/Footnote.jsx';
+import { IconButton } from '../components/common/IconButton.jsx';
+import { SectionHeading } from '../components/common/SectionHeading.jsx';
+import { FavoriteRow } from '../components/favorites/FavoriteRow.jsx';
+import { FullScreenState } from '../components/feedback/FullScreenState.jsx';
+import { Screen } from '../components/navigation/Screen.jsx';
+import { ScreenHeader } from '../components/navigation/ScreenHeader.jsx';
+import { SCROLL_CONTENT_STYLE } from '../constants/layout.js';
+import { useFavoriteSections } from '../hooks/useFavoriteSections.js';
+import { useShareInstitutions } from '../hooks/useShareInstitutions.js';
+import { useViewNavigation } from '../hooks/useViewNavigation.js';
+import { MIN_COMPARED_COUNT } from './CompareScreen.jsx';
+
+const renderRow = ({ item }) => (
+  <FavoriteRow favorite={item.favorite} institution={item.institution} />
+);
+
+export function FavoritesScreen() {
+  const { t } = useTranslation();
+  const { openView, openTab } = useViewNavigation();
+  const { sections, institutions } = useFavoriteSections();
+  const shareInstitutions = useShareInstitutions();
+
+  if (sections.length === 0) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('tabs.favorites')} />
+        <FullScreenState
+          icon="star"
+          badgeIcon="add"
+          title={t('favorites.emptyTitle')}
+          description={t('favorites.emptyHint')}
+          action={{
+            title: t('tabs.find'),
+            label: t('favorites.findInstitutions'),
+            icon: 'search',
+            onPress: () => openTab('find'),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('tabs.favorites')}>
+        <IconButton
+          icon="git-compare-outline"
+          label={t('compare.title')}
+          isDisabled={institutions.length < MIN_COMPARED_COUNT}
+          onPress={() => openView('compare')}
+        />
+        <IconButton
+          icon="share-outline"
+          label={t('favorites.shareList')}
+          isDisabled={institutions.length === 0}
+          onPress={() => shareInstitutions(institutions)}
+        />
+      </ScreenHeader>
+      <SectionList
+        sections={sections}
+        renderItem={renderRow}
+        renderSectionHeader={({ section }) => (
+          <SectionHeading>{`${t(`kinds.${section.key}.title`)} ${section.data.length}`}</SectionHeading>
+        )}
+        ListFooterComponent={<Footnote isCentered>{t('favorites.swipeHint')}</Footnote>}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={SCROLL_CONTENT_STYLE}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText.jsx';
+
+export function SectionHeading({ children }) {
+  return (
+    <AppText
+      role="heading"
+      variant="subtitle"
+      weight="semiBold"
+      color="textSecondary"
+      style={styles.heading}
+    >
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: 8 },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, TOUCH_TARGET_SIZE } from '../../constants/layout.js';
+import { useTheme } from '../../context/AppearanceProvider.jsx';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { AppText } from '../common/AppText.jsx';
+import { Icon } from '../common/Icon.jsx';
+import { TextButton } from '../common/TextButton.jsx';
+
+/** An inline message that is announced when it appears. `action` is `{title, label?, onPress}`. */
+export function Banner({ message, icon, tone = 'warning', action, style }) {
+  const { colors } = useTheme();
+  useAnnouncement(message);
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }, style]}>
+      <View style={styles.message}>
+        <Icon name={icon} size={20} color={tone} />
+        <AppText variant="subtitle" color={tone}>
+          {message}
+        </AppText>
+      </View>
+      {action && <TextButton color={tone} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingHorizontal: 4,
+    borderRadius: RADII.medium,
+  },
+  message: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexGrow: 1,
+    flexBasis: '68%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    padding: 8,
+  },
+});

@@ -1,0 +1,11 @@
+import { useAppStore } from '../../context/StoresContext.js';
+import { DatasetUnavailableState } from './DatasetUnavailableState.jsx';
+import { SkeletonRows } from './SkeletonRows.jsx';
+
+/** Renders `children` once the dataset is ready, and the loading or failed state until then. */
+export function DatasetGate({ children }) {
+  const status = useAppStore('dataset', (dataset) => dataset.status);
+  if (status === 'loading') return <SkeletonRows />;
+  if (status === 'unavailable') return <DatasetUnavailableState />;
+  return children;
+}

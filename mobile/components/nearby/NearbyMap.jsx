@@ -1,0 +1,101 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SHADOWS } from '../../constants/layout.js';
+import { createMarker, getMarkerId, groupPins } from '../../helpers/nearbyResults.js';
+import { useNearbyCamera } from '../../hooks/useNearbyCamera.js';
+import { IconButton } from '../common/IconButton.jsx';
+import { Touchable } from '../common/Touchable.jsx';
+import { MapOverlay } from '../map/MapOverlay.jsx';
+import { MapTitleBar } from '../map/MapTitleBar.jsx';
+import { ThemedMap } from '../map/ThemedMap.jsx';
+import { ActiveFilters } from './ActiveFilters.jsx';
+import { FloatingPill } from './FloatingPill.jsx';
+import { LocationBanner } from './LocationBanner.jsx';
+import { MarkerPanel } from './MarkerPanel.jsx';
+import { OverviewPanel } from './OverviewPanel.jsx';
+import { RadiusControl } from './RadiusControl.jsx';
+
+export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLoadError }) {
+  const { t } = useTranslation();
+  const { area, position, selectCenter, selectRadius, centerOnUser } = nearbyArea;
+  const { camera, padding, viewport, recordViewport } = useNearbyCamera(area);
+  const [selectedMarkerId, setSelectedMarkerId] = useState(null);
+  const clearSelection = () => setSelectedMarkerId(null);
+
+  const bounds = viewport?.bounds;
+  const { pinGroups, isTruncated } = useMemo(
+    () => groupPins(results.located, bounds),
+    [results, bounds],
+  );
+  const markers = useMemo(() => pinGroups.map(createMarker), [pinGroups]);
+  const selectedInstitutions = results.located.filter(
+    (institution) => getMarkerId(institution) === selectedMarkerId,
+  );
+
+  const panel =
+    selectedInstitutions.length > 0 ? (
+      <MarkerPanel
+        key={selectedMarkerId}
+        institutions={selectedInstitutions}
+        onClose={clearSelection}
+      />
+    ) : (
+      <OverviewPanel
+        kind={kind}
+        radiusKm={area.radiusKm}
+        results={results}
+        isTruncated={isTruncated}
+        onShowList={onShowList}
+      />
+    );
+  const locateButton = position && (
+    <IconButton
+      icon="locate"
+      color="onPrimary"
+      backgroundColor="secondary"
+      label={t('nearby.locate')}
+      onPress={centerOnUser}
+    />
+  );
+
+  return (
+    <>
+      <ThemedMap
+        camera={camera}
+        padding={padding}
+        markers={markers}
+        selectedMarkerId={selectedMarkerId}
+        radiusCircle={area}
+        userPosition={position}
+        onMarkerPress={setSelectedMarkerId}
+        onBackgroundPress={clearSelection}
+        onViewportChange={recordViewport}
+        onLoadError={onLoadError}
+      />
+      <MapOverlay cornerButton={locateButton} panel={panel}>
+        <MapTitleBar title={t(`kinds.${kind}.nearbyTitle`)}>
+          <IconButton
+            icon="list"
+            backgroundColor="surface"
+            label={t('nearby.showList')}
+            onPress={onShowList}
+          />
+        </MapTitleBar>
+        <RadiusControl selectedRadiusKm={area.radiusKm} onSelect={selectRadius} />
+        <ActiveFilters filters={filters} />
+        <LocationBanner style={styles.banner} />
+        {viewport?.isUserInteraction && (
+          <Touchable label={t('nearby.searchArea')} onPress={() => selectCenter(viewport.center)}>
+            <FloatingPill icon="refresh" color="secondary" text={t('nearby.searchArea')} />
+          </Touchable>
+        )}
+      </MapOverlay>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { alignSelf: 'stretch', boxShadow: SHADOWS.floating },
+});

@@ -1,0 +1,37 @@
+import { getRegion, SEOUL_REGION_CODE } from '@baeumgil/core';
+import { useEffect, useMemo, useState } from 'react';
+
+import { useAppStore } from '../context/StoresContext.js';
+
+/**
+ * Holds the searched circle, `area`. Until `selectCenter` moves it, its center is the user's
+ * position, or without one the capital of the home region.
+ */
+export function useNearbyArea() {
+  const { homeRegion, radiusKm, updateSettings } = useAppStore('settings');
+  const { position, requestLocationForNearby, refreshPosition } = useAppStore('location');
+  // Wrapped in an object so that repeating a choice gives a new `area`, which moves the camera.
+  const [centerChoice, setCenterChoice] = useState({ point: null });
+  const capital = getRegion(homeRegion ?? SEOUL_REGION_CODE).capital;
+  const { lat, lon } = centerChoice.point ?? position ?? capital;
+
+  useEffect(() => {
+    requestLocationForNearby();
+  }, [requestLocationForNearby]);
+
+  const area = useMemo(
+    () => ({ center: centerChoice.point ?? { lat, lon }, radiusKm }),
+    [centerChoice, lat, lon, radiusKm],
+  );
+
+  return {
+    area,
+    position,
+    selectCenter: (point) => setCenterChoice({ point }),
+    selectRadius: (selectedRadiusKm) => updateSettings({ radiusKm: selectedRadiusKm }),
+    centerOnUser() {
+      setCenterChoice({ point: null });
+      refreshPosition();
+    },
+  };
+}
