@@ -9,6 +9,7 @@ import {
 import { formatKoreanDateTime } from '../koreanTime.js';
 import { OperatorError } from '../OperatorError.js';
 import { listDatasets } from '../repositories/datasetRepository.js';
+import { createDatasetBuildCommand } from './datasetBuildCommand.js';
 import { formatDiff, MAX_SECTION_ENTRY_COUNT } from './formatDiff.js';
 import { readTextFile } from './readTextFile.js';
 import { withOperatorDatabase } from './withOperatorDatabase.js';
@@ -80,6 +81,7 @@ function createPublishingCommand(name) {
 export function createDatasetCommand() {
   return new Command('dataset')
     .description('build, publish and roll back institution data')
+    .addCommand(createDatasetBuildCommand())
     .addCommand(
       createPublishingCommand('publish')
         .description('validate a dataset file and make it the current version')
