@@ -1,6 +1,7 @@
 import { REGION_CODES } from '@baeumgil/core';
 import { z } from 'zod';
 
+import { LANGUAGE_OPTIONS, RADIUS_OPTIONS_KM, THEME_OPTIONS } from '../constants/settingOptions.js';
 import { createPersistedStore } from './createPersistedStore.js';
 
 const settingsSchema = z.object({
@@ -10,11 +11,11 @@ const settingsSchema = z.object({
   pushNoticesEnabled: z.boolean().default(false),
   homeRegion: z.enum(REGION_CODES).nullable().default(null),
   centerAlertsEnabled: z.boolean().default(false),
-  radiusKm: z.literal([1, 3, 5, 10]).default(3),
+  radiusKm: z.literal(RADIUS_OPTIONS_KM).default(3),
   pushToken: z.string().nullable().default(null),
-  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  theme: z.enum(THEME_OPTIONS).default('system'),
   colorBlindModeEnabled: z.boolean().default(false),
-  language: z.enum(['system', 'ko', 'en']).default('system'),
+  language: z.enum(LANGUAGE_OPTIONS).default('system'),
 });
 
 export function createSettingsStore(context) {
