@@ -88,8 +88,7 @@ export async function createDatasetStore(context) {
 
   async function syncDataset() {
     await getState().loadCachedDataset();
-    const status = getState().status === 'ready' ? 'ready' : 'loading';
-    setState({ status, syncStatus: 'checking', syncError: null });
+    setState({ syncStatus: 'checking', syncError: null });
     try {
       const publishedVersion = await apiClient.getDatasetVersion();
       return publishedVersion === savedVersion ? completeSync('upToDate') : await downloadDataset();
