@@ -24,9 +24,9 @@ const STYLE_RULES = createTileLayers({ isDark: false }).map((layer) => ({
   attributeNames: listAttributeNames(layer),
 }));
 
-function localizeProperties({ name, 'name:ko': koreanName, ...properties }) {
-  const label = toMapLabel(String(koreanName ?? name ?? ''));
-  return label ? { ...properties, name: label } : properties;
+function localizeProperties(properties) {
+  const name = properties['name:ko'] ?? properties.name;
+  return name ? { ...properties, name: toMapLabel(name) } : properties;
 }
 
 function filterFeature(feature, rules, zoom) {

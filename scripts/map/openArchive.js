@@ -7,17 +7,24 @@ import { MapInputError } from './MapInputError.js';
 /** One line of small text on a 320 pt screen. A credit is a licence term, so it is never cut. */
 const MAX_ATTRIBUTION_LENGTH = 48;
 
+async function readFileRange(path, offset, length) {
+  const stream = createReadStream(path, { start: offset, end: offset + length - 1 });
+  const data = await arrayBuffer(stream);
+  // Only the first read, a fixed 16 KB for the header, may extend past the end of the file.
+  const minLength = offset === 0 ? 1 : length;
+  if (data.byteLength < minLength) {
+    throw new Error('the file is truncated');
+  }
+  return { data };
+}
+
 function createByteSource(source) {
   if (/^https?:\/\//i.test(source)) {
     return new FetchSource(source);
   }
   return {
     getKey: () => source,
-    getBytes: async (offset, length) => ({
-      data: await arrayBuffer(
-        createReadStream(source, { start: offset, end: offset + length - 1 }),
-      ),
-    }),
+    getBytes: (offset, length) => readFileRange(source, offset, length),
   };
 }
 

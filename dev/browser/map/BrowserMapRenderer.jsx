@@ -5,6 +5,7 @@ import { createMapStyle } from '@baeumgil/mobile/services/map/style/createMapSty
 import {
   createOverlayLayers,
   OVERLAY_SOURCE_ID,
+  PIN_LAYER_IDS,
 } from '@baeumgil/mobile/services/map/style/createOverlayLayers.js';
 import { useMapController } from '@baeumgil/mobile/services/map/useMapController.js';
 import clamp from 'lodash/clamp.js';
@@ -67,8 +68,12 @@ export function BrowserMapRenderer(props) {
 
   const reportLoadError = useEffectEvent(() => props.onLoadError?.());
   const reportViewport = useEffectEvent((event) => props.onViewportChange?.(readViewport(event)));
-  const dispatchClick = useEffectEvent(({ lngLat, target }) =>
-    dispatchPress(lngLat.toArray(), target.getZoom()),
+  const dispatchClick = useEffectEvent(({ lngLat, point, target }) =>
+    dispatchPress({
+      lngLat: lngLat.toArray(),
+      zoom: target.getZoom(),
+      pinFeatures: target.queryRenderedFeatures(point, { layers: PIN_LAYER_IDS }),
+    }),
   );
 
   useEffect(() => {

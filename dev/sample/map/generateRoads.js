@@ -1,6 +1,6 @@
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
-import { createLine, measureDistanceKm } from './geometry.js';
+import { createLines, measureDistanceKm } from './geometry.js';
 
 const BLOCK_SIZE_KM = 0.25;
 const BLOCKS_PER_MAIN_STREET = 4;
@@ -32,7 +32,9 @@ function warpGridPoint([column, row]) {
 
 function getStreetProperties(lineIndex, names) {
   if (lineIndex % BLOCKS_PER_MAIN_STREET !== 0) {
-    return { kind: 'minor_road' };
+    return lineIndex % 2 === 0
+      ? { kind: 'major_road', kind_detail: 'tertiary' }
+      : { kind: 'minor_road' };
   }
   return {
     kind: 'major_road',
@@ -47,22 +49,22 @@ function listGridIndexes(centerKm, radiusKm, step) {
   return range(toIndex(centerKm - radiusKm), toIndex(centerKm + radiusKm), step);
 }
 
-/** Each feature is the segment of a street between two main streets. */
+/** A street is a series of segments between main streets; an unnamed one omits some at random. */
 export function generateStreets({ center, radiusKm }, random) {
   return STREET_DIRECTIONS.flatMap(({ toGridPoint, names }) => {
     const [lineCenterKm, blockCenterKm] = toGridPoint(...center);
-    return listGridIndexes(lineCenterKm, radiusKm, 1).flatMap((lineIndex) => {
+    return listGridIndexes(lineCenterKm, radiusKm, 1).map((lineIndex) => {
       const properties = getStreetProperties(lineIndex, names);
       const offsetKm = lineIndex * BLOCK_SIZE_KM - lineCenterKm;
       const halfChordKm = Math.sqrt(Math.max(0, radiusKm ** 2 - offsetKm ** 2));
-      return listGridIndexes(blockCenterKm, halfChordKm, BLOCKS_PER_MAIN_STREET)
+      const segments = listGridIndexes(blockCenterKm, halfChordKm, BLOCKS_PER_MAIN_STREET)
         .filter(() => properties.name || random.pickFraction() < SIDE_STREET_PROBABILITY)
-        .map((startIndex) => {
-          const points = range(startIndex, startIndex + BLOCKS_PER_MAIN_STREET + 1).map(
-            (blockIndex) => warpGridPoint(toGridPoint(lineIndex, blockIndex)),
-          );
-          return createLine(points, properties);
-        });
+        .map((startIndex) =>
+          range(startIndex, startIndex + BLOCKS_PER_MAIN_STREET + 1).map((blockIndex) =>
+            warpGridPoint(toGridPoint(lineIndex, blockIndex)),
+          ),
+        );
+      return createLines(segments, properties);
     });
   });
 }
@@ -73,7 +75,7 @@ function createHighway([fromX, fromY], [toX, toY]) {
     const bend = 0.05 * Math.sin(2 * Math.PI * fraction);
     return [fromX + deltaX * fraction - deltaY * bend, fromY + deltaY * fraction + deltaX * bend];
   });
-  return createLine(points, { kind: 'highway', kind_detail: 'motorway' });
+  return createLines([points], { kind: 'highway', kind_detail: 'motorway' });
 }
 
 /** Joins `district` to the nearest of `districts` to its south, so that no pair repeats. */

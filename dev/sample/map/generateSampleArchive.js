@@ -43,7 +43,7 @@ function generateLandUses(district, random) {
     createArea(district.center, district.radiusKm, 'residential'),
     ...distributePoints(district, areaCount, random).map((center) => {
       const kind = random.pickElement(LAND_USE_KINDS);
-      return createArea(center, kind === 'park' ? 0.15 + 0.3 * random.pickFraction() : 0.13, kind);
+      return createArea(center, kind === 'park' ? 0.1 + 0.25 * random.pickFraction() : 0.11, kind);
     }),
   ];
 }
@@ -65,7 +65,10 @@ function createRegionLabel({ capital, shortName }) {
 /** Returns a PMTiles archive in the Protomaps v4 schema, with a fictional town in each district. */
 export function generateSampleArchive() {
   const random = createRandom(SEED);
-  const highwayDistricts = DISTRICTS.filter(({ name }) => !name.endsWith('구'));
+  // A highway between every pair of adjacent 구 would cover a city's streets.
+  const highwayDistricts = DISTRICTS.filter(
+    ({ name }, index) => !name.endsWith('구') || index % 4 === 2,
+  );
   const featuresByLayer = {
     water: [
       generateSea(),

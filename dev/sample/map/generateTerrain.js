@@ -2,7 +2,7 @@ import range from 'lodash/range.js';
 import times from 'lodash/times.js';
 import {
   createIrregularRing,
-  createLine,
+  createLines,
   createPolygon,
   measureDistanceKm,
   toPlanePoint,
@@ -25,7 +25,7 @@ const JEJU_OUTLINE = [
 
 const RIVER_NAME = '가람강';
 const RIVER_HALF_LENGTH_KM = 28;
-const RIVER_HALF_WIDTH_KM = 0.17;
+const RIVER_HALF_WIDTH_KM = 0.09;
 const FOREST_ATTEMPTS_PER_DISTRICT = 22;
 
 /** One pass of Chaikin's corner cutting. */
@@ -60,7 +60,7 @@ export function generateRiver([centerX, centerY]) {
     });
   return [
     createPolygon([[...traceRiver(-1), ...traceRiver(1).reverse()]], { kind: 'water' }),
-    createLine(traceRiver(0), { kind: 'river', name: RIVER_NAME }),
+    createLines([traceRiver(0)], { kind: 'river', name: RIVER_NAME }),
   ];
 }
 

@@ -25,8 +25,12 @@ export function createPoint(point, properties) {
   return createFeature('Point', toPosition(point), properties);
 }
 
-export function createLine(points, properties) {
-  return createFeature('LineString', points.map(toPosition), properties);
+export function createLines(lines, properties) {
+  return createFeature(
+    'MultiLineString',
+    lines.map((line) => line.map(toPosition)),
+    properties,
+  );
 }
 
 /** `rings` are unclosed; those after the first are holes. */

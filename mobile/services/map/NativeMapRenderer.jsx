@@ -3,7 +3,11 @@ import { Camera, GeoJSONSource, Images, Layer, Map } from '@maplibre/maplibre-re
 import { useMemo, useRef, useState } from 'react';
 import { toCameraOptions, toViewport, ZOOM_LIMITS } from './camera.js';
 import { createMapStyle } from './style/createMapStyle.js';
-import { createOverlayLayers, OVERLAY_SOURCE_ID } from './style/createOverlayLayers.js';
+import {
+  createOverlayLayers,
+  OVERLAY_SOURCE_ID,
+  PIN_LAYER_IDS,
+} from './style/createOverlayLayers.js';
 import { useMapController } from './useMapController.js';
 
 const { west, south, east, north } = KOREA_BOUNDS;
@@ -27,8 +31,12 @@ export function NativeMapRenderer(props) {
     setCameraHandle(cameraHandle ?? cameraRef.current);
   }
 
-  async function dispatchNativePress({ nativeEvent }) {
-    dispatchPress(nativeEvent.lngLat, await mapRef.current.getZoom());
+  async function dispatchNativePress({ nativeEvent: { lngLat, point } }) {
+    const [zoom, pinFeatures] = await Promise.all([
+      mapRef.current.getZoom(),
+      mapRef.current.queryRenderedFeatures(point, { layers: PIN_LAYER_IDS }),
+    ]);
+    dispatchPress({ lngLat, zoom, pinFeatures });
   }
 
   return (

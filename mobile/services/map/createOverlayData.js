@@ -1,5 +1,5 @@
 import range from 'lodash/range.js';
-import { getPinImageName, getPinSizeName } from './pins.js';
+import { getPinImageName } from './pins.js';
 import { toMapLabel } from './style/mapText.js';
 
 const CIRCLE_VERTEX_COUNT = 128;
@@ -24,15 +24,17 @@ function createCircleFeature({ center, radiusKm }) {
   };
 }
 
-function createMarkerFeature(marker, sizeName, paletteName) {
-  const hasIcon = marker.count === 1;
+function createMarkerFeature(marker, { sizeName, paletteName, sortKey }) {
+  const { id, kind, count, label } = marker;
+  const countText = count > 1 ? String(count) : '';
   return createPointFeature(marker, {
     role: `${sizeName}-pin`,
-    imageName: getPinImageName({ paletteName, kind: marker.kind, sizeName, hasIcon }),
-    countText: hasIcon ? '' : String(marker.count),
-    label: toMapLabel(marker.label),
-    // A southern pin is drawn over a northern one, so that it covers a tip rather than a head.
-    sortKey: -marker.lat,
+    markerId: id,
+    kind,
+    imageName: getPinImageName({ paletteName, kind, sizeName, hasIcon: !countText }),
+    countText,
+    label: toMapLabel(label),
+    sortKey,
   });
 }
 
@@ -44,9 +46,10 @@ export function createOverlayData({
   userPosition,
   paletteName,
 }) {
-  const features = markers.map((marker) =>
-    createMarkerFeature(marker, getPinSizeName(marker, selectedMarkerId), paletteName),
-  );
+  const features = markers.map((marker, index) => {
+    const sizeName = marker.id === selectedMarkerId ? 'selected' : 'normal';
+    return createMarkerFeature(marker, { sizeName, paletteName, sortKey: index });
+  });
   if (radiusCircle) {
     features.push(createCircleFeature(radiusCircle));
   }

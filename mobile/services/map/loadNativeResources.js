@@ -27,7 +27,8 @@ async function copyGlyphs(glyphAssets) {
     const assetFile = new File(await resolveFileUri(assetModule));
     await assetFile.copy(new File(fontDirectory, GLYPH_FILE_NAME), { overwrite: true });
   }
-  return glyphDirectory.uri;
+  // The API does not document whether a directory's URI ends with a slash.
+  return glyphDirectory.uri.replace(/\/?$/, '/');
 }
 
 /** Resolves the bundled asset modules to the local URLs that MapLibre Native reads. */

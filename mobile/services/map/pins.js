@@ -12,7 +12,7 @@ export const PIN_IMAGE_MARGIN = 4;
 /** Pixels per point of a pin image. */
 export const PIN_IMAGE_SCALE = 3;
 
-/** Gives each pin a 56 pt tap target. */
+/** Gives each marker a 56 pt tap target. */
 const TAP_RADIUS = 28;
 
 /** Width of the world at zoom 0, in points. */
@@ -22,26 +22,25 @@ export function getPinImageName({ paletteName, kind, sizeName, hasIcon }) {
   return [paletteName, kind, sizeName, hasIcon ? 'icon' : 'blank'].join('_');
 }
 
-export function getPinSizeName(marker, selectedMarkerId) {
-  return marker.id === selectedMarkerId ? 'selected' : 'normal';
-}
-
 /**
- * Returns the marker whose pin head is nearest to `pressedPoint`, or undefined when none is within
- * the tap target. A renderer's own hit test cannot rank overlapping pins by distance.
+ * Returns the marker nearest to `pressedPoint` among those whose dot or pin head is within the tap
+ * radius, or undefined.
  */
-export function findPressedMarker({ markers, selectedMarkerId, pressedPoint, zoom }) {
+export function findNearbyMarker(markers, pressedPoint, zoom) {
   const pointsPerLonDegree = (TILE_SIZE * 2 ** zoom) / 360;
   const pointsPerLatDegree = pointsPerLonDegree / Math.cos((pressedPoint.lat * Math.PI) / 180);
 
-  function measureHeadDistance(marker) {
-    const { headOffset } = PIN_SIZES[getPinSizeName(marker, selectedMarkerId)];
+  function measureDistance(marker, upwardOffset) {
     return Math.hypot(
       (marker.lon - pressedPoint.lon) * pointsPerLonDegree,
-      (marker.lat - pressedPoint.lat) * pointsPerLatDegree + headOffset,
+      (marker.lat - pressedPoint.lat) * pointsPerLatDegree + upwardOffset,
     );
   }
 
-  const candidates = markers.filter((marker) => measureHeadDistance(marker) <= TAP_RADIUS);
-  return minBy(candidates, measureHeadDistance);
+  const candidates = markers.filter((marker) =>
+    [0, PIN_SIZES.normal.headOffset].some(
+      (offset) => measureDistance(marker, offset) <= TAP_RADIUS,
+    ),
+  );
+  return minBy(candidates, (marker) => measureDistance(marker, 0));
 }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { toCameraOptions } from './camera.js';
 import { createOverlayData } from './createOverlayData.js';
-import { findPressedMarker } from './pins.js';
+import { findNearbyMarker } from './pins.js';
 
 const CAMERA_ANIMATION_MS = 450;
 
@@ -35,11 +35,12 @@ export function useMapController(props, cameraHandle) {
     [markers, selectedMarkerId, radiusCircle, userPosition, paletteName],
   );
 
-  function dispatchPress([lon, lat], zoom) {
-    const pressedPoint = { lat, lon };
-    const marker = findPressedMarker({ markers, selectedMarkerId, pressedPoint, zoom });
-    if (marker) {
-      props.onMarkerPress?.(marker.id);
+  /** `pinFeatures` are the pins drawn at the pressed point. */
+  function dispatchPress({ lngLat: [lon, lat], zoom, pinFeatures }) {
+    const markerId =
+      pinFeatures[0]?.properties.markerId ?? findNearbyMarker(markers, { lat, lon }, zoom)?.id;
+    if (markerId) {
+      props.onMarkerPress?.(markerId);
     } else {
       props.onBackgroundPress?.();
     }

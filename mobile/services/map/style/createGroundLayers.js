@@ -1,4 +1,4 @@
-import { interpolateByZoom, matchGeometryType, matchProperty } from './expressions.js';
+import { interpolateByZoom, matchProperty, matchWater } from './expressions.js';
 
 /** Keyed by map colour, bottom layer first. */
 const LAND_USES = {
@@ -39,7 +39,7 @@ export function createGroundLayers(mapColors) {
       type: 'line',
       'source-layer': 'water',
       minzoom: 9,
-      filter: matchGeometryType('LineString'),
+      filter: matchWater('LineString'),
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: {
         'line-color': mapColors.water,
@@ -50,7 +50,7 @@ export function createGroundLayers(mapColors) {
       id: 'water',
       type: 'fill',
       'source-layer': 'water',
-      filter: matchGeometryType('Polygon'),
+      filter: matchWater('Polygon'),
       paint: { 'fill-color': mapColors.water },
     },
   ];

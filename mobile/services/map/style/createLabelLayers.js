@@ -1,7 +1,14 @@
-import { interpolateByZoom, matchGeometryType, matchProperty } from './expressions.js';
+import { interpolateByZoom, matchProperty, matchWater } from './expressions.js';
 import { MAP_FONTS } from './mapText.js';
 
 const LINE_LAYOUT = { 'symbol-placement': 'line', 'symbol-spacing': 320, 'text-max-angle': 30 };
+
+// Larger cities first. At equal rank the shorter name wins: a metropolitan city's has no 시 suffix.
+const CITY_SORT_KEY = [
+  '-',
+  ['/', ['length', ['to-string', ['get', 'name']]], 100],
+  ['number', ['get', 'population_rank'], 0],
+];
 
 /** Lowest priority first: a later label hides an earlier one that it overlaps. */
 const LABEL_CLASSES = [
@@ -9,7 +16,7 @@ const LABEL_CLASSES = [
     id: 'river-label',
     'source-layer': 'water',
     minzoom: 11,
-    filter: matchGeometryType('LineString'),
+    filter: matchWater('LineString'),
     colorName: 'waterLabel',
     layout: { ...LINE_LAYOUT, 'text-letter-spacing': 0.15 },
   },
@@ -35,7 +42,7 @@ const LABEL_CLASSES = [
     minzoom: 11,
     filter: matchProperty('kind_detail', ['village', 'suburb', 'quarter', 'neighbourhood']),
     colorName: 'neighborhoodLabel',
-    layout: { 'text-size': interpolateByZoom({ 11: 11, 16: 14 }), 'text-padding': 18 },
+    layout: { 'text-size': interpolateByZoom({ 11: 11, 16: 14 }), 'text-padding': 12 },
   },
   {
     id: 'station-label',
@@ -56,14 +63,14 @@ const LABEL_CLASSES = [
   {
     id: 'city-label',
     'source-layer': 'places',
-    minzoom: 5,
+    maxzoom: 14,
     filter: matchProperty('kind_detail', ['city']),
     colorName: 'cityLabel',
     layout: {
       'text-font': [MAP_FONTS.bold],
       'text-size': interpolateByZoom({ 6: 12, 11: 15 }),
       'text-padding': 8,
-      'symbol-sort-key': ['-', 0, ['number', ['get', 'population_rank'], 0]],
+      'symbol-sort-key': CITY_SORT_KEY,
     },
   },
 ];

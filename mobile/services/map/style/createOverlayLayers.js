@@ -1,9 +1,12 @@
+import { KIND_APPEARANCES } from '../../../constants/kindAppearances.js';
 import { PIN_IMAGE_MARGIN, PIN_SIZES } from '../pins.js';
 import { getMapColors } from './mapColors.js';
 import { MAP_FONTS } from './mapText.js';
 
 /** One source for all overlays: Android restores several in hash order after a style change. */
 export const OVERLAY_SOURCE_ID = 'overlay';
+
+export const PIN_LAYER_IDS = ['normal-pin', 'selected-pin'];
 
 const POSITION_COLOR = '#1A73E8';
 
@@ -17,7 +20,7 @@ function createRadiusLayers({ colors }) {
       id: 'radius-fill',
       type: 'fill',
       filter: matchRole('radius'),
-      paint: { 'fill-color': colors.secondary, 'fill-opacity': 0.06 },
+      paint: { 'fill-color': colors.secondary, 'fill-opacity': 0.045 },
     },
     {
       id: 'radius-outline',
@@ -48,6 +51,21 @@ const POSITION_LAYERS = [
   },
 ];
 
+/** A pin that would overlap an earlier one is hidden, and its dot remains. */
+function createDotLayers({ colors }) {
+  return Object.entries(KIND_APPEARANCES).map(([kind, { tone }]) => ({
+    id: `${kind}-dot`,
+    type: 'circle',
+    filter: ['==', ['get', 'kind'], kind],
+    paint: {
+      'circle-color': colors[tone],
+      'circle-radius': 3.5,
+      'circle-stroke-color': colors.onPrimary,
+      'circle-stroke-width': 1.5,
+    },
+  }));
+}
+
 function createPinLabelLayer(sizeName, theme) {
   const isSelected = sizeName === 'selected';
   return {
@@ -59,7 +77,7 @@ function createPinLabelLayer(sizeName, theme) {
       'text-font': [MAP_FONTS.bold],
       'text-size': isSelected ? 14 : 12,
       'text-anchor': 'top',
-      'text-offset': [0, 0.4],
+      'text-offset': [0, 0.45],
       'text-padding': 0,
     },
     paint: {
@@ -82,7 +100,7 @@ function createPinLayer(sizeName, { colors }) {
       'icon-anchor': 'bottom',
       'icon-offset': [0, PIN_IMAGE_MARGIN],
       'icon-padding': 0,
-      'icon-allow-overlap': true,
+      'icon-allow-overlap': sizeName === 'selected',
       'text-field': ['get', 'countText'],
       'text-font': [MAP_FONTS.bold],
       'text-size': headRadius,
@@ -97,10 +115,11 @@ function createPinLayer(sizeName, { colors }) {
 export function createOverlayLayers(theme) {
   return [
     ...createRadiusLayers(theme),
+    ...createDotLayers(theme),
     createPinLabelLayer('normal', theme),
+    createPinLabelLayer('selected', theme),
     createPinLayer('normal', theme),
     ...POSITION_LAYERS,
-    createPinLabelLayer('selected', theme),
     createPinLayer('selected', theme),
   ].map((layer) => ({ ...layer, source: OVERLAY_SOURCE_ID }));
 }

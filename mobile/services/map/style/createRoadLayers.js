@@ -37,14 +37,14 @@ const ROAD_CLASSES = [
     colorName: 'majorRoad',
     minzoom: 9,
     filter: matchThroughRoad(['secondary']),
-    widthsByZoom: { 9: 0.3, 12: 2, 14: 5.5, 16: 14 },
+    widthsByZoom: { 9: 0.6, 12: 2.2, 14: 5.5, 16: 14 },
   },
   {
     id: 'primary-road',
     colorName: 'arterialRoad',
     minzoom: 8,
     filter: matchThroughRoad(['primary']),
-    widthsByZoom: { 8: 0.3, 12: 2.6, 14: 6.5, 16: 16 },
+    widthsByZoom: { 8: 0.5, 12: 2.8, 14: 6.5, 16: 16 },
   },
   {
     id: 'trunk-road',

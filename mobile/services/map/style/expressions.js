@@ -2,8 +2,9 @@ export function matchProperty(propertyName, values) {
   return ['match', ['get', propertyName], values, true, false];
 }
 
-export function matchGeometryType(geometryType) {
-  return ['==', ['geometry-type'], geometryType];
+/** Other schemas have a `water` layer too; only a Protomaps feature has a `kind`. */
+export function matchWater(geometryType) {
+  return ['all', ['to-boolean', ['get', 'kind']], ['==', ['geometry-type'], geometryType]];
 }
 
 /** `valuesByZoom` is keyed by integer zoom. */
