@@ -1,8 +1,11 @@
 import { listInstitutions } from './search/searchIndex.js';
 
-/** Returns the sorted names of the districts of a region that have an institution or are served. */
-export function listDistricts(searchIndex, regionCode) {
-  const districts = searchIndex.institutions
+/**
+ * Returns the sorted names of the region's districts that an institution of `kind` lies in or
+ * serves. An undefined `kind` means all kinds.
+ */
+export function listDistricts(searchIndex, regionCode, kind) {
+  const districts = listInstitutions(searchIndex, kind)
     .filter((institution) => institution.region === regionCode)
     .flatMap(({ district, servedDistricts = [] }) => [district, ...servedDistricts])
     .filter((district) => district !== undefined);

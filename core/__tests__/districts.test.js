@@ -23,6 +23,15 @@ describe('listDistricts', () => {
     assert.deepEqual(listDistricts(createSearchIndex([center]), '11'), ['용산구', '종로구']);
   });
 
+  it('lists only the districts of the given kind', () => {
+    const searchIndex = createSearchIndex([
+      buildClass({ district: '노원구' }),
+      buildCenter({ servedDistricts: ['용산구'] }),
+    ]);
+
+    assert.deepEqual(listDistricts(searchIndex, '11', 'class'), ['노원구']);
+  });
+
   it('skips a record without a district', () => {
     const searchIndex = createSearchIndex([buildClass({ district: undefined })]);
 

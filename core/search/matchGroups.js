@@ -1,23 +1,42 @@
-import { matchArea, matchComposing, matchSimilar, matchSubstring } from './matchers.js';
+import {
+  matchArea,
+  matchComposing,
+  matchSimilar,
+  matchSubstring,
+  matchUnspacedArea,
+} from './matchers.js';
 import { MAX_QUERY_LENGTH, parseQueryWords } from './normalizeText.js';
 import { createSearchIndex, getKeyTables, listInstitutions } from './searchIndex.js';
 
-const EXACT_MATCHERS = [
+/** All of these run, and a row belongs to the first that matches it. */
+const MATCHERS = [
   ['substring', matchSubstring],
   ['composing', matchComposing],
   ['area', matchArea],
 ];
 
+/** Each of these runs only if nothing has matched before it. */
+const FALLBACK_MATCHERS = [
+  ['similar', matchSimilar],
+  ['area', matchUnspacedArea],
+];
+
 function runMatchers(keyTables, words) {
-  const matchedRows = new Set();
-  const groups = EXACT_MATCHERS.map(([matcher, matchRows]) => {
-    const rows = matchRows(keyTables, words).filter((row) => !matchedRows.has(row));
-    rows.forEach((row) => matchedRows.add(row));
-    return { matcher, rows };
-  });
-  return matchedRows.size > 0
-    ? groups
-    : [{ matcher: 'similar', rows: matchSimilar(keyTables, words) }];
+  const isRowMatched = new Array(keyTables.names.keys.length).fill(false);
+  const groups = [];
+  for (const [matcher, matchRows] of MATCHERS) {
+    const rows = matchRows(keyTables, words).filter((row) => !isRowMatched[row]);
+    for (const row of rows) {
+      isRowMatched[row] = true;
+    }
+    groups.push({ matcher, rows });
+  }
+  for (const [matcher, matchRows] of FALLBACK_MATCHERS) {
+    if (groups.every(({ rows }) => rows.length === 0)) {
+      groups.push({ matcher, rows: matchRows(keyTables, words) });
+    }
+  }
+  return groups;
 }
 
 function omitEmptyGroups(groups) {

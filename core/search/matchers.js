@@ -8,6 +8,9 @@ import { findRowsContaining, findRowsMatching } from './keyTable.js';
 /** A shorter query is within one edit of too many names. */
 const MIN_SIMILAR_QUERY_LENGTH = 4;
 
+/** 해운대구, 강릉시 and 강릉. */
+const AREA_NAME_LENGTHS = [4, 3, 2];
+
 /** The name contains the query, which may be abbreviated. */
 export function matchSubstring({ names }, words) {
   return findRowsMatching(names, buildAbbreviationPattern(words.join('')));
@@ -41,6 +44,16 @@ export function matchArea(keyTables, words) {
   const matchedRows =
     literalRows.length > 0 ? literalRows : filterByLastWord(buildComposingPattern);
   return [...new Set(matchedRows)].sort((left, right) => left - right);
+}
+
+/** The query is an area followed by a name, without the space between them: 강릉교동초. */
+export function matchUnspacedArea(keyTables, words) {
+  const text = words.join('');
+  return (
+    AREA_NAME_LENGTHS.filter((length) => length + 1 < text.length)
+      .map((length) => matchArea(keyTables, [text.slice(0, length), text.slice(length)]))
+      .find((rows) => rows.length > 0) ?? []
+  );
 }
 
 /** The character at `index` is extra, is wrong, or lacks one character before it. */
