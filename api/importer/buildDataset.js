@@ -8,7 +8,7 @@ import { OperatorError } from '../OperatorError.js';
 import { sortInstitutions } from '../sortInstitutions.js';
 import { applyCorrections } from './corrections/applyCorrections.js';
 import { readCorrections } from './corrections/readCorrections.js';
-import { createCandidates } from './createCandidates.js';
+import { createCandidates, isListed } from './createCandidates.js';
 import { createContactResolver } from './createContactResolver.js';
 import { createCoordinateResolver } from './createCoordinateResolver.js';
 import { createLocationIndex } from './createLocationIndex.js';
@@ -32,10 +32,6 @@ async function listInputFiles(directory) {
     .filter((entry) => !entry.isDirectory() && !SYSTEM_FILE_NAME.test(entry.name))
     .map((entry) => path.join(directory, entry.name))
     .sort();
-}
-
-function isListed({ kind, specialClassCount, isAdded }) {
-  return kind !== 'class' || specialClassCount > 0 || isAdded;
 }
 
 function reportMissingStatistics(candidates, report) {

@@ -113,3 +113,8 @@ export function createCandidates(sources, locationIndex, report) {
   );
   return [...schools, ...assignHashedIds([...kindergartens, ...centers], report)];
 }
+
+/** Tells whether a candidate belongs in the dataset; the operator's additions need no count. */
+export function isListed({ kind, specialClassCount, isAdded = false }) {
+  return kind !== 'class' || specialClassCount > 0 || isAdded;
+}

@@ -4,8 +4,9 @@ import minBy from 'lodash/minBy.js';
 import { parseAddress } from './values/parseAddress.js';
 import { parsePoint, toComparisonKey } from './values/parseCells.js';
 
+/** The file lists no kindergartens, so an attached one (병설유치원) matches its host school. */
 function getSchoolKey({ name, buildingKey }) {
-  return `${buildingKey} ${toComparisonKey(name)}`;
+  return `${buildingKey} ${toComparisonKey(name).replace(/병설유치원$/, '')}`;
 }
 
 /** Indexes the location file by name and address, since its ids are unrelated to school codes. */

@@ -1,6 +1,8 @@
 import { CENTER_CATEGORIES, SCHOOL_LEVELS, SPECIAL_SCHOOL_CATEGORY } from '@baeumgil/core';
+import filter from 'lodash/filter.js';
 import sortBy from 'lodash/sortBy.js';
 
+import { isListed } from '../createCandidates.js';
 import { createNameId } from '../institutionIds.js';
 import { parseAddress } from '../values/parseAddress.js';
 import { createCorrectionError } from './readCorrections.js';
@@ -38,6 +40,11 @@ function createAddedCandidate(correction) {
   return { ...candidate, id: targetId || createNameId(candidate) };
 }
 
+/** Finds the official record of an added institution, which may have gained a school code. */
+function findListedNamesake(candidates, { name, kind, region, district }) {
+  return filter(candidates, { name, kind, region, district }).find(isListed);
+}
+
 /**
  * Returns the candidates after `corrections`. A correction that newer official files have made
  * obsolete is reported and does not fail the build.
@@ -49,8 +56,10 @@ export function applyCorrections(candidates, corrections, report) {
     const { action, targetId } = correction;
     if (action === 'add') {
       const candidate = createAddedCandidate(correction);
-      if (candidatesById.has(candidate.id)) {
-        report.add('unused-correction', correction, `id ${candidate.id} already exists`);
+      const duplicate =
+        candidatesById.get(candidate.id) ?? findListedNamesake(candidates, candidate);
+      if (duplicate) {
+        report.add('unused-correction', correction, `id ${duplicate.id} already exists`);
       } else {
         candidatesById.set(candidate.id, candidate);
       }

@@ -15,6 +15,8 @@ const CORRECTIONS_SOURCE = {
   title: 'corrections (action, id, ...)',
   columns: { action: ['action'] },
   optionalColumns: Object.fromEntries(CORRECTION_COLUMNS.map((column) => [column, [column]])),
+  // A row typed in an editor stops after its last value.
+  isShortRowAllowed: true,
 };
 
 export function createCorrectionError({ fileName, lineNumber }, message) {
@@ -52,14 +54,14 @@ function listFilledFields(record) {
 
 /** A report row that the operator has not filled in asks for nothing. */
 function isUnfilledRow(record) {
-  const hasPassiveAction = ['', 'set'].includes(record.action.toLowerCase());
+  const hasPassiveAction = ['', 'set'].includes(toComparisonKey(record.action));
   return hasPassiveAction && listFilledFields(record).length === 0 && !record.defect;
 }
 
 function parseCorrection(record) {
   if (record.defect) throw createCorrectionError(record, record.defect);
 
-  const action = record.action.toLowerCase();
+  const action = toComparisonKey(record.action);
   const requiredColumns = REQUIRED_COLUMNS_BY_ACTION.get(action);
   if (!requiredColumns) {
     throw createCorrectionError(record, `action is "${action}", expected set, exclude or add`);

@@ -1,23 +1,31 @@
 import path from 'node:path';
 
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { OperatorError } from '../../OperatorError.js';
 import { readRecords } from './readRecords.js';
 import { getSchoolLevel, OFFICIAL_SOURCES } from './sources.js';
 
+function findDefect(source, record) {
+  const blankField = ['name', ...source.keyFields].find((field) => record[field] === '');
+  return record.defect ?? (blankField && `${source.columns[blankField][0]} is blank`);
+}
+
 function selectUsableRecords({ source, records }, fileName, report) {
-  const usableRecords = [];
-  for (const record of records) {
-    const blankField = ['name', ...source.keyFields].find((field) => record[field] === '');
-    const defect = record.defect ?? (blankField && `${source.columns[blankField][0]} is blank`);
-    if (defect) report.add('malformed-row', record, defect);
-    else usableRecords.push(record);
+  const [malformedRecords, usableRecords] = partition(records, (record) =>
+    findDefect(source, record),
+  );
+  if (usableRecords.length === 0) {
+    const cause = records.length === 0 ? 'only a header' : findDefect(source, records[0]);
+    throw new OperatorError(`No usable row in ${fileName} (${source.title}): ${cause}.`);
   }
 
-  if (usableRecords.length === 0) {
-    throw new OperatorError(`No usable row in ${fileName} (${source.title}).`);
+  for (const record of malformedRecords) {
+    // The other cells of a shifted row are left out, since they may hold personal names.
+    const { name, lineNumber } = record;
+    report.add('malformed-row', { name, fileName, lineNumber }, findDefect(source, record));
   }
   if (source.hasStatisticsYear && !usableRecords[0].year) report.add('missing-year', { fileName });
   return usableRecords;

@@ -9,8 +9,14 @@ import { readTables, toCellText } from './readTables.js';
 
 /** The longest real value has 240 characters; an unbalanced quote swallows whole rows. */
 const MAX_VALUE_LENGTH = 1000;
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const isBlankCell = (cell) => toCellText(cell) === '';
+
+function findValueDefect(value) {
+  if (value.length > MAX_VALUE_LENGTH) return `a value exceeds ${MAX_VALUE_LENGTH} characters`;
+  return value.includes(REPLACEMENT_CHARACTER) ? 'a value has undecodable bytes' : null;
+}
 
 function parseYear(fileName) {
   const year = fileName.match(/(?<!\d)20\d\d/)?.[0];
@@ -23,15 +29,16 @@ function createRecords(table, header, fileName) {
   // Some exports end every row, but not the header, with a delimiter.
   const usualCellCount = findMostFrequent(rows.map(({ cells }) => cells.length));
   const maxCellCount = Math.max(header.headers.length, usualCellCount);
+  const minCellCount = header.source.isShortRowAllowed ? 0 : namedColumnCount;
   const year = parseYear(fileName);
 
   function findDefect(cells, values) {
+    const hasValidLength = cells.length >= minCellCount && cells.length <= maxCellCount;
     // Excel pads all rows to the longest one, which leaves extra fields under blank headers.
-    if (cells.length > maxCellCount || !cells.slice(namedColumnCount).every(isBlankCell)) {
+    if (!hasValidLength || !cells.slice(namedColumnCount).every(isBlankCell)) {
       return `${cells.length} fields for ${namedColumnCount} columns`;
     }
-    const hasLongValue = Object.values(values).some((value) => value.length > MAX_VALUE_LENGTH);
-    return hasLongValue ? `a value exceeds ${MAX_VALUE_LENGTH} characters` : null;
+    return Object.values(values).map(findValueDefect).find(Boolean) ?? null;
   }
 
   return rows.map(({ cells, lineNumber }) => {

@@ -16,6 +16,8 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Unrestricted, chardet takes a short CP949 file such as corrections.csv for Latin-1. */
 const ENCODINGS = ['UTF-8', 'EUC-KR', 'UTF-16LE', 'UTF-16BE'];
+/** Analysing whole files would take as long as the rest of the build. */
+const ENCODING_SAMPLE_BYTES = 32 * 1024;
 const DELIMITERS = [',', '\t', ';', '|'];
 /** Long enough for the rows to outweigh the punctuation of a title. */
 const DELIMITER_SAMPLE_LENGTH = 10_000;
@@ -26,7 +28,9 @@ const schoolInfoJsonSchema = z.object({
 });
 
 function decodeText(bytes) {
-  const encoding = chardet.analyse(bytes).find(({ name }) => ENCODINGS.includes(name));
+  const encoding = chardet
+    .analyse(bytes.subarray(0, ENCODING_SAMPLE_BYTES))
+    .find(({ name }) => ENCODINGS.includes(name));
   if (!encoding) throw new Error('expected xlsx, or text in UTF-8 or CP949');
   return iconv.decode(bytes, encoding.name);
 }

@@ -28,7 +28,7 @@ export function getDistrictKey({ region, district }) {
 }
 
 function createAddress({ region, district }, words) {
-  const address = words.join(' ');
+  const address = words.join(' ').replace(/ [,.] /g, ', ');
   const building = address.match(ROAD_AND_BUILDING_NUMBER)?.[0].replaceAll(' ', '');
   const buildingKey = building ? `${getDistrictKey({ region, district })} ${building}` : null;
   return { region, district, address, buildingKey };
