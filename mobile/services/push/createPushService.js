@@ -13,9 +13,6 @@ export function createPushService({
   setBackgroundPollingEnabled,
   generateInstallationId,
 }) {
-  const { requestPermission, hasPermission, presentNotification } = notificationAdapter;
-  const { dismissNotification, onNotificationTap } = notificationAdapter;
-
   async function getInstallationId() {
     const storedId = await keyValueStorage.getItem(INSTALLATION_ID_KEY);
     if (storedId) return storedId;
@@ -28,17 +25,17 @@ export function createPushService({
     ...createNoticePoller({ apiClient, keyValueStorage }),
 
     /**
-     * Asks for notification permission. Resolves to the installation id, which never leaves the
-     * phone, or to null on refusal. Needs no network.
+     * Asks for notification permission. Resolves to the installation id, which the app never
+     * sends, or to null on refusal. Needs no network.
      */
     async register() {
-      return (await requestPermission()) ? getInstallationId() : null;
+      return (await notificationAdapter.requestPermission()) ? getInstallationId() : null;
     },
 
-    hasPermission,
-    presentNotification,
-    dismissNotification,
-    onNotificationTap,
+    hasPermission: notificationAdapter.hasPermission,
+    presentNotification: notificationAdapter.presentNotification,
+    dismissNotification: notificationAdapter.dismissNotification,
+    onNotificationTap: notificationAdapter.onNotificationTap,
     setBackgroundPollingEnabled,
   };
 }

@@ -12,7 +12,7 @@ function createActions(set, get, { services, storageStatus, settings, favorites 
     set({ isPermissionDenied: true });
   }
 
-  function dismissPermissionDenied() {
+  function clearPermissionDenied() {
     if (get().isPermissionDenied) set({ isPermissionDenied: false });
   }
 
@@ -29,7 +29,7 @@ function createActions(set, get, { services, storageStatus, settings, favorites 
       revertToggles();
     } else {
       updateSettings({ [settingName]: true, pushToken });
-      dismissPermissionDenied();
+      clearPermissionDenied();
     }
   }
 
@@ -43,14 +43,13 @@ function createActions(set, get, { services, storageStatus, settings, favorites 
 
     setPushNoticesEnabled: (isEnabled) => setToggle('pushNoticesEnabled', isEnabled),
     setCenterAlertsEnabled: (isEnabled) => setToggle('centerAlertsEnabled', isEnabled),
-    dismissPermissionDenied,
 
     /** Applies a permission change made in the system settings. Never prompts or rejects. */
     async checkPermission() {
       // Read first: a permission prompt that is still open may enable a toggle during the check.
       const { pushNoticesEnabled, centerAlertsEnabled } = settings.getState();
       const hasPermission = await pushService.hasPermission().catch(() => null);
-      if (hasPermission === true) dismissPermissionDenied();
+      if (hasPermission === true) clearPermissionDenied();
       if (hasPermission === false && (pushNoticesEnabled || centerAlertsEnabled)) revertToggles();
     },
 

@@ -137,10 +137,11 @@ describe('a revoked permission', () => {
     expect(getAlerts().isPermissionDenied).toBe(false);
   });
 
-  test('is no longer reported once dismissed', async () => {
+  test('is no longer reported once a toggle is enabled', async () => {
     await changePermissionInSystemSettings(false);
+    app.pushService.setPermissionGranted(true);
 
-    getAlerts().dismissPermissionDenied();
+    await getAlerts().setPushNoticesEnabled(true);
 
     expect(getAlerts().isPermissionDenied).toBe(false);
   });
