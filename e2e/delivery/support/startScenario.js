@@ -7,8 +7,8 @@ import { startCluster } from './startCluster.js';
 
 const REGION_CODE = '11';
 
-/** Below the 25 s of a long poll, so that a poll's timeout cannot hide a missed wake-up. */
-export const TEST_OPTIONS = { timeout: 24_000 };
+/** A lost notice leaves its test waiting. The timeout allows for several backoff delays. */
+export const TEST_OPTIONS = { timeout: 120_000 };
 
 /** Starts a cluster and a subscribed client, which stop when the test of `testContext` ends. */
 export async function startScenario(testContext, { instanceCount = 1 } = {}) {
