@@ -3,11 +3,7 @@ import { rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
 
 import { createRequestLogger } from './logging.js';
-import { createDatasetHandler, createVersionHandler } from './routes/dataRoutes.js';
 import { HttpError, sendError } from './routes/errors.js';
-import { createHealthHandler } from './routes/healthRoute.js';
-import { createNoticesHandler } from './routes/noticesRoute.js';
-import { createSearchHandler } from './routes/searchRoute.js';
 
 const RATE_LIMIT_WINDOW_MS = 60_000;
 
@@ -35,31 +31,22 @@ function createRateLimiter(limit) {
     limit,
     standardHeaders: 'draft-7',
     legacyHeaders: false,
+    skip: (request) => request.path === '/health',
     handler: (_request, _response, next) =>
       next(new HttpError(429, 'rate_limited', `The limit is ${limit} requests per minute.`)),
   });
 }
 
-export function createApp({
-  pool,
-  datasetCache,
-  noticeFeed,
-  logger,
-  rateLimitPerMinute,
-  trustProxy,
-}) {
+/** Wraps `router` in logging, security headers, request guards and JSON errors. */
+export function createApp({ router, logger, rateLimitPerMinute, trustProxy }) {
   const app = express();
   app.set('trust proxy', trustProxy);
   // Only the dataset is cacheable, and its ETag is computed once per version.
   app.disable('etag');
 
-  app.use(createRequestLogger(logger), helmet(), disableCaching, rejectRequestBody);
-  app.get('/health', createHealthHandler(pool));
-  app.use(createRateLimiter(rateLimitPerMinute));
-  app.get('/data/version', createVersionHandler(datasetCache));
-  app.get('/data/institutions.json', createDatasetHandler(datasetCache));
-  app.get('/search', createSearchHandler(datasetCache));
-  app.get('/notices', createNoticesHandler(noticeFeed));
+  app.use(createRequestLogger(logger), helmet(), disableCaching);
+  app.use(rejectRequestBody, createRateLimiter(rateLimitPerMinute));
+  app.use(router);
   app.use(rejectUnknownRoute, sendError);
   return app;
 }

@@ -12,6 +12,7 @@ import { createNoticeFeed } from './notices/createNoticeFeed.js';
 import { OperatorError } from './OperatorError.js';
 import { DATABASE_TIMEOUT_MS, openDatabase } from './repositories/database.js';
 import { listenForChanges } from './repositories/listenForChanges.js';
+import { createRouter } from './routes/createRouter.js';
 
 /** Above the 60 s idle timeout of common proxies, so that the proxy closes a connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -49,7 +50,8 @@ export async function startServer(config) {
   const datasetCache = createDatasetCache(pool);
   const noticeFeed = createNoticeFeed({ pool, isListening: () => listener.isListening() });
   const refreshCaches = () => Promise.all([datasetCache.refresh(), noticeFeed.refresh()]);
-  const app = createApp({ ...appConfig, pool, datasetCache, noticeFeed, logger });
+  const router = createRouter({ pool, datasetCache, noticeFeed });
+  const app = createApp({ ...appConfig, router, logger });
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const listener = listenForChanges({ databaseUrl, onChange: refreshCaches, logger });
 
