@@ -23,9 +23,10 @@ function constrainCamera({ lng, lat }, zoom) {
 }
 
 /** Throws when the browser has no WebGL. */
-function createMap(container, pinImages) {
+function createMap(container, style, pinImages) {
   const map = new MapLibreMap({
     container,
+    style,
     ...ZOOM_LIMITS,
     transformConstrain: constrainCamera,
     localIdeographFontFamily: 'Pretendard-Regular',
@@ -63,9 +64,13 @@ export function BrowserMapRenderer(props) {
   const { resources, theme } = props;
   const containerRef = useRef(null);
   const [map, setMap] = useState(null);
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const [isBusy, setIsBusy] = useState(true);
   const { overlayData, dispatchPress } = useMapController(props, map);
 
+  const createCurrentStyle = useEffectEvent(() =>
+    createStyleWithOverlay(theme, resources, overlayData),
+  );
   const reportLoadError = useEffectEvent(() => props.onLoadError?.());
   const reportViewport = useEffectEvent((event) => props.onViewportChange?.(readViewport(event)));
   const dispatchClick = useEffectEvent(({ lngLat, point, target }) =>
@@ -79,12 +84,13 @@ export function BrowserMapRenderer(props) {
   useEffect(() => {
     let newMap;
     try {
-      newMap = createMap(containerRef.current, resources.pinImages);
+      newMap = createMap(containerRef.current, createCurrentStyle(), resources.pinImages);
     } catch {
       reportLoadError();
       return undefined;
     }
     newMap.on('error', () => reportLoadError());
+    newMap.on('style.load', () => setIsStyleLoaded(true));
     newMap.on('click', (event) => dispatchClick(event));
     newMap.on('moveend', (event) => reportViewport(event));
     newMap.on('movestart', () => setIsBusy(true));
@@ -95,9 +101,11 @@ export function BrowserMapRenderer(props) {
   }, [resources]);
 
   useEffect(() => {
-    // maplibre-gl applies only the difference from the current style.
-    map?.setStyle(createStyleWithOverlay(theme, resources, overlayData));
-  }, [map, theme, resources, overlayData]);
+    if (isStyleLoaded) {
+      // maplibre-gl applies only the difference from the current style.
+      map.setStyle(createCurrentStyle());
+    }
+  }, [map, isStyleLoaded, theme, overlayData]);
 
   return <div ref={containerRef} data-testid="map" aria-busy={isBusy} style={{ flex: 1 }} />;
 }

@@ -3,11 +3,13 @@ import { MAP_FONTS } from './mapText.js';
 
 const LINE_LAYOUT = { 'symbol-placement': 'line', 'symbol-spacing': 320, 'text-max-angle': 30 };
 
-// Larger cities first. At equal rank the shorter name wins: a metropolitan city's has no 시 suffix.
+// Larger cities first. The largest are named, because some archives rank all cities equally.
+// prettier-ignore
 const CITY_SORT_KEY = [
-  '-',
-  ['/', ['length', ['to-string', ['get', 'name']]], 100],
-  ['number', ['get', 'population_rank'], 0],
+  'match', ['get', 'name'],
+  '서울', -100,
+  ['부산', '대구', '인천', '광주', '대전', '울산'], -50,
+  ['-', 0, ['number', ['get', 'population_rank'], 0]],
 ];
 
 /** Lowest priority first: a later label hides an earlier one that it overlaps. */
@@ -63,7 +65,7 @@ const LABEL_CLASSES = [
   {
     id: 'city-label',
     'source-layer': 'places',
-    maxzoom: 14,
+    maxzoom: 13,
     filter: matchProperty('kind_detail', ['city']),
     colorName: 'cityLabel',
     layout: {
