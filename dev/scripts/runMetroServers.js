@@ -28,6 +28,7 @@ export async function runMetroServers({ phonePort, previewPort, apiUrl, onReady 
   const { result } = concurrently(
     [
       {
+        name: 'phone',
         command: `expo start --port ${phonePort}`,
         cwd: MOBILE_DIRECTORY,
         env: { ...EXPO_ENVIRONMENT, API_URL: apiUrl },
