@@ -71,8 +71,8 @@ export function matchSimilar({ names }, words) {
   const tail = text.slice(1);
   const tailEdits = tail.split('').map((_character, index) => buildEditPattern(tail, index));
   const editedTailPattern = `${text[0]}(?:${tailEdits.join('|')})`;
-  const wholeNameRows = findRowsMatching(names, `^(?:${editedTailPattern}|.?${tail})$`);
-  return wholeNameRows.length > 0
-    ? wholeNameRows
-    : findRowsMatching(names, `${editedTailPattern}|${tail}`);
+  const rows = findRowsMatching(names, `${editedTailPattern}|${tail}`);
+  const wholeNameExpression = new RegExp(`^(?:${editedTailPattern}|.?${tail})$`);
+  const wholeNameRows = rows.filter((row) => wholeNameExpression.test(names.keys[row]));
+  return wholeNameRows.length > 0 ? wholeNameRows : rows;
 }
