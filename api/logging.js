@@ -13,6 +13,17 @@ export function createLogger(level) {
   return pino({ level, serializers });
 }
 
+/** Successful feed requests are not logged: every open app makes several per minute. */
+function getRequestLogLevel(request, { statusCode }) {
+  if (statusCode >= 500) return 'error';
+  return statusCode === 200 && request.route?.path === '/notices' ? 'silent' : 'info';
+}
+
 export function createRequestLogger(logger) {
-  return pinoHttp({ logger, serializers, wrapSerializers: false });
+  return pinoHttp({
+    logger,
+    serializers,
+    wrapSerializers: false,
+    customLogLevel: getRequestLogLevel,
+  });
 }

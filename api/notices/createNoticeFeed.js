@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 import { coalesceCalls } from '../coalesceCalls.js';
 import { listNoticeEvents } from '../repositories/noticeRepository.js';
 import { createNoticeLog } from './createNoticeLog.js';
@@ -49,8 +51,11 @@ export function createNoticeFeed({ pool, isListening }) {
   const refresh = coalesceCalls(async () => {
     const hasChanged = await synchronizeLog();
     if (!hasChanged) return;
+    const readSharedPage = memoize(log.readPage, ({ cursor, topics }) =>
+      [cursor, ...topics].join(),
+    );
     for (const poll of waitingPolls) {
-      const page = log.readPage(poll);
+      const page = readSharedPage(poll);
       if (hasEntries(page)) answerPoll(poll, page);
       else poll.cursor = page.nextCursor;
     }

@@ -31,11 +31,22 @@ const noticeParametersSchema = z.object({
   timeoutSeconds: createIntegerSchema(0, MAX_POLL_TIMEOUT_SECONDS).default(0),
 });
 
+/** Polls that one change answers alike share a page object, which is serialized once. */
+const bodiesByPage = new WeakMap();
+
+function serializePage(page) {
+  if (!bodiesByPage.has(page)) bodiesByPage.set(page, Buffer.from(JSON.stringify(page)));
+  return bodiesByPage.get(page);
+}
+
 export function createNoticesHandler(noticeFeed) {
   return async (request, response) => {
     const parameters = parseQueryParameters(request, noticeParametersSchema);
     await noticeFeed.prepareForPoll(parameters).catch(throwDatabaseUnavailable);
-    const cancelPoll = noticeFeed.startPoll(parameters, (page) => response.json(page));
+    response.type('json');
+    const cancelPoll = noticeFeed.startPoll(parameters, (page) =>
+      response.end(serializePage(page)),
+    );
     response.on('close', cancelPoll);
   };
 }

@@ -6,12 +6,15 @@ import { fileURLToPath } from 'node:url';
 
 const SERVER_PATH = fileURLToPath(new URL('../server.js', import.meta.url));
 
+/** As in `npm start`. Under V8's default limit, garbage grows to three times the live heap. */
+const HEAP_LIMIT_FLAG = '--max-old-space-size=1024';
+
 /**
  * Starts server.js as a child process and resolves once it listens. `stop` (SIGTERM) and `kill`
  * (SIGKILL) resolve with `{exitCode, stderr}`. `onLogLine` receives each line of stdout.
  */
 export async function spawnServer({ databaseUrl, port = 0, environment = {}, onLogLine }) {
-  const child = spawn(process.execPath, [SERVER_PATH], {
+  const child = spawn(process.execPath, [HEAP_LIMIT_FLAG, SERVER_PATH], {
     // The port is read from a log line of level info.
     env: {
       ...process.env,
