@@ -1,5 +1,7 @@
 // A point is `{lat, lon}` in degrees.
 
+const { asin, cos, sin, sqrt } = Math;
+
 /** The IUGG mean radius. */
 const EARTH_RADIUS_METERS = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -13,12 +15,11 @@ export function hasCoordinates({ lat, lon }) {
 
 /** Returns the great-circle distance between two points, by the haversine formula. */
 export function calculateDistanceMeters(from, to) {
-  const latitudeSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
-  const longitudeSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
-  const cosineProduct =
-    Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const latitudeSine = sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const longitudeSine = sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
+  const cosineProduct = cos(from.lat * RADIANS_PER_DEGREE) * cos(to.lat * RADIANS_PER_DEGREE);
   const haversine = latitudeSine * latitudeSine + cosineProduct * longitudeSine * longitudeSine;
-  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
+  return 2 * EARTH_RADIUS_METERS * asin(sqrt(haversine));
 }
 
 /** Returns '850 m' below 1 km and '1.0 km' from there; the unit follows the rounded value. */
