@@ -7,7 +7,6 @@ import { createDatasetCache } from './datasets/createDatasetCache.js';
 import { closeHttpServer, createHttpServer, listenOnPort } from './httpServer.js';
 import { createLogger } from './logging.js';
 import { createNoticeFeed } from './notices/createNoticeFeed.js';
-import { OperatorError } from './OperatorError.js';
 import { DATABASE_TIMEOUT_MS, openDatabase } from './repositories/database.js';
 import { listenForChanges } from './repositories/listenForChanges.js';
 import { createRouter } from './routes/createRouter.js';

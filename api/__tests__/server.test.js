@@ -41,6 +41,13 @@ test('a start without the database fails with one line', async (testCase) => {
   });
 });
 
+test('an unparsable DATABASE_URL is reported without its password', async () => {
+  await assert.rejects(withDatabase('postgres://user:pass#word@localhost/baeumgil', listDatasets), {
+    name: 'OperatorError',
+    message: 'Cannot connect to PostgreSQL (Invalid URL). Check DATABASE_URL.',
+  });
+});
+
 test('a start on a port in use fails with one line', async (testCase) => {
   const { startServer, spawnServer } = await setUpTestContext(testCase);
   const { port } = await startServer();

@@ -14,12 +14,19 @@ export const DATABASE_TIMEOUT_MS = 5000;
 /** An arbitrary advisory lock key, distinct from the one that node-pg-migrate uses. */
 const WRITE_LOCK_KEY = 1;
 
-async function migrateDatabase(pool) {
-  const client = await pool.connect().catch((error) => {
+async function connectClient(pool) {
+  try {
+    return await pool.connect();
+  } catch (error) {
+    // The AggregateError of a host with several addresses has a code but no message.
     throw new OperatorError(
       `Cannot connect to PostgreSQL (${error.message || error.code}). Check DATABASE_URL.`,
     );
-  });
+  }
+}
+
+async function migrateDatabase(pool) {
+  const client = await connectClient(pool);
   try {
     await runMigrations({
       dbClient: client,
