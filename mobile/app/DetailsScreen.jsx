@@ -13,6 +13,7 @@ import { COVER_HEIGHT, DetailsCover } from '../components/details/DetailsCover.j
 import { DetailsTopBar } from '../components/details/DetailsTopBar.jsx';
 import { FieldRow } from '../components/details/FieldRow.jsx';
 import { NoteCard } from '../components/details/NoteCard.jsx';
+import { CallableRow } from '../components/institution/CallableRow.jsx';
 import { CallButton } from '../components/institution/CallButton.jsx';
 import { DistrictCenters } from '../components/institution/DistrictCenters.jsx';
 import { LocationLine } from '../components/institution/LocationLine.jsx';
@@ -70,7 +71,7 @@ export function DetailsScreen({ institution: openedInstitution }) {
               <SectionHeading>
                 {t('details.districtCenters', { area: formatArea(institution) })}
               </SectionHeading>
-              <DistrictCenters region={region} district={district} />
+              <DistrictCenters region={region} district={district} CenterComponent={CallableRow} />
             </>
           )}
         </View>

@@ -7,6 +7,7 @@ import { AppText } from '../components/common/AppText.jsx';
 import { Card } from '../components/common/Card.jsx';
 import { SectionHeading } from '../components/common/SectionHeading.jsx';
 import { DatasetGate } from '../components/feedback/DatasetGate.jsx';
+import { CenterSummary } from '../components/guide/CenterSummary.jsx';
 import { DistrictCenters } from '../components/institution/DistrictCenters.jsx';
 import { Screen } from '../components/navigation/Screen.jsx';
 import { ScreenHeader } from '../components/navigation/ScreenHeader.jsx';
@@ -42,7 +43,7 @@ export function DistrictCenterScreen() {
                 />
               </Card>
               <SectionHeading>{resultHeading}</SectionHeading>
-              <DistrictCenters {...area} />
+              <DistrictCenters {...area} CenterComponent={CenterSummary} />
             </>
           ) : (
             <>

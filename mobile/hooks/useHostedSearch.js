@@ -2,7 +2,7 @@ import { MAX_QUERY_LENGTH } from '@baeumgil/core';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext.js';
-import { useAppStore } from '../context/StoresContext.js';
+import { useAppStore, useStores } from '../context/StoresContext.js';
 
 const NO_OUTCOME = { institutions: null, isOffline: false };
 
@@ -12,8 +12,9 @@ const NO_OUTCOME = { institutions: null, isOffline: false };
  */
 export function useHostedSearch(kind, query) {
   const { apiClient } = useServices();
-  const version = useAppStore('dataset', (dataset) => dataset.version);
-  const refreshDataset = useAppStore('dataset', (dataset) => dataset.refreshDataset);
+  const datasetStore = useStores().dataset;
+  const localVersion = useAppStore('dataset', (dataset) => dataset.version);
+  const [hostedVersion, setHostedVersion] = useState(null);
   const [outcome, setOutcome] = useState(null);
 
   useEffect(() => {
@@ -26,13 +27,24 @@ export function useHostedSearch(kind, query) {
       if (signal.aborted) return;
       const isOffline = reply === null;
       const isComplete = !isOffline && reply.totalCount === reply.institutions.length;
-      setOutcome({ query, isOffline, institutions: isComplete ? reply.institutions : null });
-      if (!isOffline && reply.version !== version) refreshDataset();
+      setOutcome({
+        query,
+        localVersion,
+        isOffline,
+        institutions: isComplete ? reply.institutions : null,
+      });
+      if (!isOffline) setHostedVersion(reply.version);
     }
 
     requestMatches();
     return () => abortController.abort();
-  }, [kind, query, version, apiClient, refreshDataset]);
+  }, [kind, query, localVersion, apiClient]);
 
-  return outcome?.query === query ? outcome : NO_OUTCOME;
+  useEffect(() => {
+    const { version, refreshDataset } = datasetStore.getState();
+    if (hostedVersion !== null && hostedVersion !== version) refreshDataset();
+  }, [hostedVersion, datasetStore]);
+
+  const isOutcomeCurrent = outcome?.query === query && outcome.localVersion === localVersion;
+  return isOutcomeCurrent ? outcome : NO_OUTCOME;
 }

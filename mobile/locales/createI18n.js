@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
 
-import en from './en.json';
-import ko from './ko.json';
+import en from './en.json' with { type: 'json' };
+import ko from './ko.json' with { type: 'json' };
 
 /** Returns an initialized i18next instance: Korean for 'ko', English for any other code. */
 export function createI18n(languageCode) {

@@ -12,20 +12,26 @@ import { TextButton } from '../common/TextButton.jsx';
 import { WrappingRow } from '../common/WrappingRow.jsx';
 import { RegionGrid } from './RegionGrid.jsx';
 
-function DistrictGrid({ region, district, hasWholeRegionOption, onSelect }) {
+function DistrictGrid({ region, district, filteredKind, onSelect }) {
   const { t } = useTranslation();
   const searchIndex = useSearchIndex();
-  const districts = useMemo(() => listDistricts(searchIndex, region), [searchIndex, region]);
+  const districts = useMemo(
+    () => listDistricts(searchIndex, region, filteredKind),
+    [searchIndex, region, filteredKind],
+  );
   const options = districts.map((name) => ({ value: name, title: name }));
-  if (hasWholeRegionOption) options.unshift({ value: null, title: t('area.wholeRegion') });
+  if (filteredKind) options.unshift({ value: null, title: t('area.wholeRegion') });
   useAnnouncement(t('area.chooseDistrict'));
   return (
     <OptionGrid options={options} selectedValue={district} columnCount={3} onSelect={onSelect} />
   );
 }
 
-/** Picks a region and then one of its districts. With `isOptional`, both offer "all". */
-export function AreaPicker({ area: { region, district }, isOptional, onChange }) {
+/**
+ * Picks a region and then one of its districts. As the filter of `filteredKind`, both steps offer
+ * "all", and only districts with an institution of that kind are listed.
+ */
+export function AreaPicker({ area: { region, district }, filteredKind, onChange }) {
   const { t } = useTranslation();
   const selectRegion = (code) => onChange({ region: code, district: null });
 
@@ -41,13 +47,13 @@ export function AreaPicker({ area: { region, district }, isOptional, onChange })
         <DistrictGrid
           region={region}
           district={district}
-          hasWholeRegionOption={isOptional}
+          filteredKind={filteredKind}
           onSelect={(name) => onChange({ region, district: name })}
         />
       ) : (
         <RegionGrid
           selectedRegion={null}
-          hasNationwideOption={isOptional}
+          hasNationwideOption={Boolean(filteredKind)}
           onSelect={selectRegion}
         />
       )}

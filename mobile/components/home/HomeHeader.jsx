@@ -34,9 +34,9 @@ function NoticesButton() {
 function PathMark() {
   const { colors } = useTheme();
   return (
-    <Svg width={116} height={104}>
+    <Svg width={116} height={92}>
       <Path
-        d="M2 104C14 78 30 84 52 80S96 72 98 46"
+        d="M8 92C18 72 34 78 54 75S96 70 98 46"
         fill="none"
         stroke={colors.onHeader}
         strokeOpacity={0.6}
@@ -57,9 +57,9 @@ function Wave() {
   const { colors } = useTheme();
   return (
     <Svg width="100%" height={WAVE_HEIGHT} viewBox="0 0 390 72" preserveAspectRatio="none">
-      <Path d="M0 0H390V20C300 66 110 72 0 26Z" fill={colors.headerBackground} />
+      <Path d="M0 0H390V20C300 54 110 58 0 26Z" fill={colors.headerBackground} />
       <Path
-        d="M0 38C110 82 300 78 390 33"
+        d="M0 38C110 68 300 64 390 33"
         fill="none"
         stroke={colors.primary}
         strokeOpacity={0.25}
@@ -115,8 +115,8 @@ const createStyles = (colors) =>
       paddingRight: 8,
       paddingVertical: 4,
     },
-    tagline: { marginRight: 64 },
-    mark: { position: 'absolute', right: 28, bottom: 0 },
+    tagline: { marginTop: 8, marginRight: 72 },
+    mark: { position: 'absolute', right: 36, bottom: 0 },
     // The 1 pt overlap hides the seam between the header and the wave.
     wave: { marginTop: -1, marginBottom: -WAVE_HEIGHT },
     unreadDot: {

@@ -18,7 +18,7 @@ function getBannerContent(i18n, homeRegion, notice) {
   if (!homeRegion)
     return { caption: i18n.t('home.localNotices'), title: i18n.t('home.pickRegion') };
   const regionName = i18n.t(`regions.${homeRegion}`);
-  if (!notice) return { caption: regionName, title: i18n.t('notices.emptyTitle') };
+  if (!notice) return { caption: regionName, title: i18n.t('home.noRegionalNotice') };
   return {
     caption: joinVisibleParts([regionName, formatRecentDate(i18n, notice.sentAt)]),
     title: notice.title,

@@ -26,7 +26,7 @@ const SLIDE_ANIMATIONS = {
 };
 
 /** Gives one view its slide transition, Android Back and the iOS edge swipe. */
-export function ViewFrame({ children }) {
+export function ViewFrame({ index, children }) {
   const styles = useThemedStyles(createStyles);
   const { width } = useWindowDimensions();
   const { isReduceMotionEnabled } = useAccessibilityPreferences();
@@ -37,7 +37,7 @@ export function ViewFrame({ children }) {
   const swipeOffset = useSharedValue(0);
   const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: swipeOffset.get() }] }));
   const edgeSwipe = Gesture.Pan()
-    .withTestId('edge-swipe')
+    .withTestId(`edge-swipe-${index}`)
     .enabled(Platform.OS === 'ios' && !isRootView)
     .hitSlop({ left: 0, width: EDGE_WIDTH })
     .activeOffsetX(10)

@@ -9,7 +9,7 @@ const StackEntry = memo(function StackEntry({ tabName, index, ScreenComponent, p
   const location = useMemo(() => ({ tabName, index }), [tabName, index]);
   return (
     <ViewLocationContext value={location}>
-      <ViewFrame>
+      <ViewFrame index={index}>
         <ScreenComponent {...params} />
       </ViewFrame>
     </ViewLocationContext>

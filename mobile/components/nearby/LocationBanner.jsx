@@ -22,12 +22,16 @@ export function LocationBanner({ style }) {
     label: t('common.openSystemSettings'),
     onPress: linkingService.openSystemSettings,
   };
+  const locationSettingsAction = {
+    ...systemSettingsAction,
+    onPress: linkingService.openLocationSettings,
+  };
   const retryAction = { title: t('common.retry'), onPress: refreshPosition };
 
   const bannersByStatus = {
     off: { message: t('location.off'), action: appSettingsAction },
     denied: { message: t('location.off'), action: systemSettingsAction },
-    servicesOff: { message: t('location.servicesOff'), action: retryAction },
+    servicesOff: { message: t('location.servicesOff'), action: locationSettingsAction },
     timeout: { message: t('location.timeout'), action: retryAction },
     outsideKorea: { message: t('location.outsideKorea') },
     locating: !position && { message: t('location.locating'), tone: 'secondary' },

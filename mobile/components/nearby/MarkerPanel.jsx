@@ -5,35 +5,23 @@ import { StyleSheet } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography.js';
 import { FocusScope } from '../../context/FocusScope.jsx';
 import { formatShortAddress } from '../../helpers/institutionText.js';
-import { useViewNavigation } from '../../hooks/useViewNavigation.js';
-import { Button } from '../common/Button.jsx';
+import { useBackOverride } from '../../hooks/useBackOverride.js';
 import { Chevron } from '../common/Chevron.jsx';
 import { Heading } from '../common/Heading.jsx';
 import { IconButton } from '../common/IconButton.jsx';
-import { WrappingRow } from '../common/WrappingRow.jsx';
-import { CallButton } from '../institution/CallButton.jsx';
 import { CompactInstitutionRow } from '../institution/CompactInstitutionRow.jsx';
 import { FavoriteStar } from '../institution/FavoriteStar.jsx';
+import { InstitutionActions } from '../institution/InstitutionActions.jsx';
 import { InstitutionTags } from '../institution/InstitutionTags.jsx';
 import { LocationLine } from '../institution/LocationLine.jsx';
 import { MapPanel } from '../map/MapPanel.jsx';
-import { useBackOverride } from '../../hooks/useBackOverride.js';
 
 function InstitutionPreview({ institution }) {
-  const { t } = useTranslation();
-  const { openDetails } = useViewNavigation();
   return (
     <>
       <LocationLine institution={institution} addressText={formatShortAddress(institution)} />
       <InstitutionTags institution={institution} />
-      <WrappingRow style={styles.actions}>
-        <CallButton institution={institution} variant="tonal" style={styles.action} />
-        <Button
-          title={t('actions.details')}
-          onPress={() => openDetails(institution)}
-          style={styles.mainAction}
-        />
-      </WrappingRow>
+      <InstitutionActions institution={institution} />
     </>
   );
 }
@@ -83,7 +71,4 @@ export function MarkerPanel({ institutions, onClose }) {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  actions: { rowGap: 8, marginTop: 12 },
-  action: { flexGrow: 1 },
-  mainAction: { flexGrow: 3 },
 });

@@ -25,7 +25,7 @@ export function LocationSection() {
         />
       </RowGroup>
       {status === 'denied' && <PermissionBanner message={t('location.denied')} />}
-      {isLocationEnabled && <LocationBanner />}
+      {status !== 'denied' && status !== 'off' && <LocationBanner />}
     </>
   );
 }
