@@ -12,8 +12,15 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/**/*.test.{js,jsx}'],
+    // `name.ios.test.jsx` and `name.android.test.jsx` run under that platform only.
+    testPathIgnorePatterns: [platform === 'ios' ? '[.]android[.]test' : '[.]ios[.]test'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/mockNativeModules.js'],
+    // Metro loads this entry from src/ too; only there can Babel mark its callbacks as worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };
 }

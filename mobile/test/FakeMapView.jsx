@@ -6,7 +6,7 @@ import { Pressable, Text, View } from 'react-native';
  */
 export function FakeMapView({ markers, onMarkerPress, ...mapProps }) {
   return (
-    <View testID="map" {...mapProps}>
+    <View testID="map" markers={markers} {...mapProps}>
       {markers.map(({ id, label, count }) => (
         <Pressable
           key={id}

@@ -1,0 +1,77 @@
+import { buildInstitution } from '@baeumgil/core/test';
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../test/createFakeServices.js';
+import { renderApp, renderAppWithServices } from '../../test/renderApp.jsx';
+import {
+  enterQuery,
+  getViewTitle,
+  listResultNames,
+  openDetails,
+  openTab,
+  pressControl,
+} from '../../test/userActions.js';
+
+test('going back keeps the query', async () => {
+  await renderApp({
+    institutions: [buildInstitution({ id: 's-2', name: '누리학교' }), buildInstitution()],
+  });
+  await pressControl('Special Schools');
+  await enterQuery('한빛');
+  await pressControl('한빛학교');
+
+  await pressControl('Back');
+
+  expect(listResultNames()).toEqual(['한빛학교']);
+});
+
+test('a covered list stays mounted, which keeps its scroll offset', async () => {
+  await renderApp();
+  await pressControl('Special Schools');
+  const list = screen.getByTestId('search-results');
+
+  await pressControl('한빛학교');
+
+  expect(list).toBeOnTheScreen();
+});
+
+test('a covered view is hidden from screen readers', async () => {
+  await renderApp();
+
+  await openDetails('Special Schools', '한빛학교');
+
+  expect(screen.queryByRole('searchbox')).toBeNull();
+});
+
+test('each tab keeps its history', async () => {
+  await renderApp();
+  await openDetails('Special Schools', '한빛학교');
+
+  await openTab('Settings');
+  await openTab('Find');
+
+  expect(getViewTitle()).toHaveTextContent('한빛학교');
+});
+
+test('a second tap on the tab returns to its root view', async () => {
+  await renderApp();
+  await openDetails('Special Schools', '한빛학교');
+
+  await openTab('Find');
+
+  expect(getViewTitle()).toHaveTextContent('Baeumgil');
+});
+
+test('a render error shows a message whose button returns to Home', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const MapView = () => {
+    throw new Error('MapView failed to render.');
+  };
+  await renderAppWithServices({ ...createFakeServices(), MapView });
+  await openDetails('Special Schools', '한빛학교');
+
+  await pressControl('Back to Home');
+
+  expect(getViewTitle()).toHaveTextContent('Baeumgil');
+  consoleError.mockRestore();
+});
