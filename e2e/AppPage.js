@@ -1,0 +1,91 @@
+import { SCREEN_MARGIN } from '@baeumgil/mobile/constants/layout.js';
+import { getMapPadding } from '@baeumgil/mobile/helpers/nearbyCamera.js';
+import { createI18n } from '@baeumgil/mobile/locales/createI18n.js';
+import { expect } from '@playwright/test';
+import escapeRegExp from 'lodash/escapeRegExp.js';
+
+const DEFAULT_RADIUS_KM = 3;
+const PIN_HEAD_OFFSET = 21;
+const SWIPE_STEP_COUNT = 10;
+
+/** Drives the app in the browser preview. `t` translates into the language of the page. */
+export class AppPage {
+  constructor(page, { languageCode = 'ko', topInset = 0 } = {}) {
+    this.page = page;
+    this.t = createI18n(languageCode).t;
+    this.topInset = topInset;
+  }
+
+  /** Opens the app. `storedStates` maps a store's key to the state it holds on the first launch. */
+  async launchApp(storedStates = {}) {
+    await this.page.addInitScript((states) => {
+      for (const [key, state] of Object.entries(states)) {
+        localStorage[key] ??= JSON.stringify({ state, version: 1 });
+      }
+    }, storedStates);
+    await this.page.goto('/');
+  }
+
+  /** Locates the control whose accessible name is `name`, or `name` followed by further parts. */
+  getControl(name, role = 'button') {
+    return this.page.getByRole(role, { name: new RegExp(`^${escapeRegExp(name)}(,|$)`) });
+  }
+
+  tapControl(name, role) {
+    return this.getControl(name, role).first().tap();
+  }
+
+  openTab(tabName) {
+    return this.tapControl(this.t(`tabs.${tabName}`), 'tab');
+  }
+
+  openSearch(kind) {
+    return this.tapControl(this.t(`kinds.${kind}.title`));
+  }
+
+  async openNearby(kind) {
+    await this.openSearch(kind);
+    await this.tapControl(this.t('actions.map'));
+  }
+
+  enterQuery(query) {
+    return this.page.getByRole('searchbox').fill(query);
+  }
+
+  goBack() {
+    return this.tapControl(this.t('common.back'));
+  }
+
+  async waitForMap() {
+    const map = this.page.getByTestId('map').last();
+    await expect(map).toHaveAttribute('aria-busy', 'false');
+    return map;
+  }
+
+  /** Taps the pin that Nearby draws `northKm` north of its center, at the default radius. */
+  async tapPin(northKm) {
+    const map = await this.waitForMap();
+    const { width, height } = await map.boundingBox();
+    const { top, bottom } = getMapPadding(this.topInset);
+    const pointsPerKm = (width / 2 - SCREEN_MARGIN) / DEFAULT_RADIUS_KM;
+    const y = (top + height - bottom) / 2 - northKm * pointsPerKm - PIN_HEAD_OFFSET;
+    await map.tap({ position: { x: width / 2, y } });
+  }
+
+  /** Drags a finger `distance` points to the left from the center of `locator`. */
+  async swipeLeft(locator, distance) {
+    const box = await locator.boundingBox();
+    const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    const session = await this.page.context().newCDPSession(this.page);
+    const dispatchTouch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+    await dispatchTouch('touchStart', [start]);
+    for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
+      await dispatchTouch('touchMove', [
+        { ...start, x: start.x - (distance * step) / SWIPE_STEP_COUNT },
+      ]);
+    }
+    await dispatchTouch('touchEnd', []);
+  }
+}

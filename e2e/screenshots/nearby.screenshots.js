@@ -1,0 +1,48 @@
+import { test } from './fixtures.js';
+import { RURAL_POSITION, SHARED_POINT_CLASSES } from './scenario.js';
+
+test('pins', async ({ app, launchApp, captureState }) => {
+  await launchApp();
+  await app.openNearby('class');
+  await captureState('nearby-pins');
+  await app.tapPin(0);
+  await captureState('nearby-chooser');
+  await app.tapControl(SHARED_POINT_CLASSES[0].name);
+  await captureState('nearby-sheet');
+  await app.tapControl(app.t('common.close'));
+  await app.tapControl(app.t('nearby.radius', { radiusKm: 10 }), 'radio');
+  await captureState('nearby-over-200');
+  await app.tapControl(app.t('nearby.showList'));
+  await captureState('nearby-list');
+});
+
+test('kept chips and a pan', async ({ app, launchApp, captureState }) => {
+  await launchApp({ settings: { radiusKm: 10 } });
+  await app.openSearch('school');
+  await app.tapControl(app.t('disabilityAreas.intellectual'), 'checkbox');
+  await app.tapControl(app.t('actions.map'));
+  await app.swipeLeft(await app.waitForMap(), 30);
+  await captureState('nearby-panned');
+});
+
+test('empty radius', async ({ app, context, launchApp, captureState }) => {
+  await context.setGeolocation(RURAL_POSITION);
+  await launchApp();
+  await app.openNearby('school');
+  await captureState('nearby-empty-radius');
+});
+
+test('location denied', async ({ app, context, launchApp, captureState }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await launchApp({ settings: { homeRegion: '26' } });
+  await app.openNearby('center');
+  await captureState('nearby-denied');
+});
+
+test('map failure', async ({ app, page, launchApp, captureState }) => {
+  await page.route('**/map/**', (route) => route.abort());
+  await launchApp();
+  await app.openNearby('center');
+  await captureState('nearby-map-failed');
+});
