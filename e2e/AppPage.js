@@ -6,7 +6,6 @@ import escapeRegExp from 'lodash/escapeRegExp.js';
 
 const DEFAULT_RADIUS_KM = 3;
 const PIN_HEAD_OFFSET = 21;
-const SWIPE_STEP_COUNT = 10;
 
 /** Drives the app in the browser preview. `t` translates into the language of the page. */
 export class AppPage {
@@ -74,18 +73,15 @@ export class AppPage {
 
   /** Drags a finger `distance` points to the left from the center of `locator`. */
   async swipeLeft(locator, distance) {
-    const box = await locator.boundingBox();
-    const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    const { x, y, width, height } = await locator.boundingBox();
     const session = await this.page.context().newCDPSession(this.page);
-    const dispatchTouch = (type, touchPoints) =>
-      session.send('Input.dispatchTouchEvent', { type, touchPoints });
-
-    await dispatchTouch('touchStart', [start]);
-    for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
-      await dispatchTouch('touchMove', [
-        { ...start, x: start.x - (distance * step) / SWIPE_STEP_COUNT },
-      ]);
-    }
-    await dispatchTouch('touchEnd', []);
+    await session.send('Input.synthesizeScrollGesture', {
+      x: x + width / 2,
+      y: y + height / 2,
+      xDistance: -distance,
+      gestureSourceType: 'touch',
+      // Chromium discards a tap that arrives during a fling.
+      preventFling: true,
+    });
   }
 }

@@ -63,6 +63,7 @@ test('school details', async ({ app, page, launchApp, captureState }) => {
   await launchApp({ settings: { locationEnabled: true }, favorites: { favorites: FAVORITES } });
   await app.openSearch('school');
   await app.tapControl(SCHOOL_NAME);
+  await app.waitForMap();
   await captureState('details-school');
   await app.tapControl(app.t('note.title'));
   await captureState('note');
@@ -85,6 +86,7 @@ test('class details', async ({ app, launchApp, captureState }) => {
   await app.enterQuery('푸른꿈나래');
   await captureState('search-long-name');
   await app.tapControl(LONG_CLASS_NAME);
+  await app.waitForMap();
   await captureState('details-long-name');
 });
 

@@ -4,6 +4,7 @@ import { RURAL_POSITION, SHARED_POINT_CLASSES } from './scenario.js';
 test('pins', async ({ app, launchApp, captureState }) => {
   await launchApp();
   await app.openNearby('class');
+  await app.waitForMap();
   await captureState('nearby-pins');
   await app.tapPin(0);
   await captureState('nearby-chooser');
@@ -29,6 +30,7 @@ test('empty radius', async ({ app, context, launchApp, captureState }) => {
   await context.setGeolocation(RURAL_POSITION);
   await launchApp();
   await app.openNearby('school');
+  await app.waitForMap();
   await captureState('nearby-empty-radius');
 });
 
@@ -37,6 +39,7 @@ test('location denied', async ({ app, context, launchApp, captureState }) => {
   await context.grantPermissions([]);
   await launchApp({ settings: { homeRegion: '26' } });
   await app.openNearby('center');
+  await app.waitForMap();
   await captureState('nearby-denied');
 });
 

@@ -7,10 +7,13 @@ export const RADII = { small: 8, medium: 12, large: 16, extraLarge: 20, pill: 99
 /** Screens extend this far under the tab bar, so that they show through its rounded corners. */
 export const TAB_BAR_OVERLAP = RADII.extraLarge;
 
+// A shadow does not show on a dark map; this outline does, and is invisible on a light one.
+const LIGHT_OUTLINE = '0 0 0 1px rgba(255, 255, 255, 0.14)';
+
 export const SHADOWS = {
   card: '0 1px 3px rgba(0, 0, 0, 0.05)',
-  floating: '0 2px 10px rgba(0, 0, 0, 0.16)',
-  panel: '0 -2px 10px rgba(0, 0, 0, 0.09)',
+  floating: `${LIGHT_OUTLINE}, 0 2px 10px rgba(0, 0, 0, 0.16)`,
+  panel: `${LIGHT_OUTLINE}, 0 -2px 10px rgba(0, 0, 0, 0.09)`,
 };
 
 /** The content container style of a screen's scroll view or list. */

@@ -3,17 +3,24 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { fitCamera, getMapPadding } from '../helpers/nearbyCamera.js';
 
-/** Returns the camera that fits `area`, and the `viewport` reported since `area` changed, or null. */
+/**
+ * Returns a `camera` that fits `area` until `panTo` moves it, and the last reported `viewport`.
+ * A new `area` resets both.
+ */
 export function useNearbyCamera(area) {
   const { width } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const [report, setReport] = useState(null);
-  const camera = useMemo(() => fitCamera(area, width), [area, width]);
+  const [lastReport, setLastReport] = useState(null);
+  const [lastPan, setLastPan] = useState(null);
+  const fittedCamera = useMemo(() => fitCamera(area, width), [area, width]);
+  const viewport = lastReport?.area === area ? lastReport.viewport : null;
+  const { zoom } = viewport ?? fittedCamera;
 
   return {
-    camera,
+    camera: lastPan?.area === area ? lastPan.camera : fittedCamera,
     padding: getMapPadding(insets.top),
-    viewport: report?.camera === camera ? report.viewport : null,
-    recordViewport: (viewport) => setReport({ camera, viewport }),
+    viewport,
+    recordViewport: (changedViewport) => setLastReport({ area, viewport: changedViewport }),
+    panTo: ({ lat, lon }) => setLastPan({ area, camera: { center: { lat, lon }, zoom } }),
   };
 }

@@ -89,6 +89,14 @@ test('the sheet calls the institution of the pin', async () => {
   expect(linkingService.openDialer).toHaveBeenCalledWith('025550101');
 });
 
+test('a selected pin moves to the map center', async () => {
+  await renderNearbySchools([NEAR_SCHOOL]);
+
+  await pressControl('한빛학교');
+
+  expect(getMap().props.camera.center).toEqual({ lat: 37.571, lon: 126.978 });
+});
+
 test('institutions at one point open a chooser that leads to each', async () => {
   await renderNearbySchools([NEAR_SCHOOL, { ...NEAR_SCHOOL, id: 's-3', name: '해솔학교' }]);
 

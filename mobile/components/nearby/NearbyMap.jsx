@@ -20,7 +20,7 @@ import { RadiusControl } from './RadiusControl.jsx';
 export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLoadError }) {
   const { t } = useTranslation();
   const { area, position, selectCenter, selectRadius, centerOnUser } = nearbyArea;
-  const { camera, padding, viewport, recordViewport } = useNearbyCamera(area);
+  const { camera, padding, viewport, recordViewport, panTo } = useNearbyCamera(area);
   const [selectedMarkerId, setSelectedMarkerId] = useState(null);
   const clearSelection = () => setSelectedMarkerId(null);
 
@@ -33,6 +33,13 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
   const selectedInstitutions = results.located.filter(
     (institution) => getMarkerId(institution) === selectedMarkerId,
   );
+
+  /** Centers the marker, which its sheet could otherwise cover. */
+  function selectMarker(markerId) {
+    setSelectedMarkerId(markerId);
+    const marker = markers.find(({ id }) => id === markerId);
+    if (marker) panTo(marker);
+  }
 
   const panel =
     selectedInstitutions.length > 0 ? (
@@ -69,7 +76,7 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
         selectedMarkerId={selectedMarkerId}
         radiusCircle={area}
         userPosition={position}
-        onMarkerPress={setSelectedMarkerId}
+        onMarkerPress={selectMarker}
         onBackgroundPress={clearSelection}
         onViewportChange={recordViewport}
         onLoadError={onLoadError}
