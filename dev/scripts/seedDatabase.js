@@ -23,13 +23,6 @@ async function loadInstitutions({ dataDirectory, log }) {
   return generateSampleInstitutions();
 }
 
-async function seedDataset(pool, { dataDirectory, log }) {
-  const [currentDataset] = await listDatasets(pool);
-  const { version } =
-    currentDataset ?? (await publishDataset(pool, await loadInstitutions({ dataDirectory, log })));
-  log(`Serving dataset version ${version}.`);
-}
-
 async function seedNotices(pool, { log }) {
   if ((await listPublications(pool, 1)).length > 0) return;
   const [center] = await listCenters(pool);
@@ -39,8 +32,15 @@ async function seedNotices(pool, { log }) {
   log(`Published sample notices for every region and for ${center.name}.`);
 }
 
-/** Publishes a dataset and the sample notices, each only if the database has none. */
+/**
+ * Publishes a dataset and the sample notices. A database that already has a dataset gets neither,
+ * because DATABASE_URL may name a production database, whose notices alert real phones.
+ */
 export async function seedDatabase(pool, { dataDirectory, log }) {
-  await seedDataset(pool, { dataDirectory, log });
-  await seedNotices(pool, { log });
+  let [dataset] = await listDatasets(pool);
+  if (!dataset) {
+    dataset = await publishDataset(pool, await loadInstitutions({ dataDirectory, log }));
+    await seedNotices(pool, { log });
+  }
+  log(`Serving dataset version ${dataset.version}.`);
 }
