@@ -1,6 +1,7 @@
 import { INSTITUTION_KINDS } from '@baeumgil/core';
+import findLast from 'lodash/findLast.js';
+import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
-import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 
 import { createPersistedStore } from './createPersistedStore.js';
@@ -17,6 +18,11 @@ const favoriteSchema = z.object({
 function getNextAddedAt([newestFavorite]) {
   const earliestTimeMs = newestFavorite ? Date.parse(newestFavorite.addedAt) + 1 : 0;
   return new Date(Math.max(Date.now(), earliestTimeMs)).toISOString();
+}
+
+/** Merges one institution's favorites, oldest first: the first `addedAt` and the last note. */
+function mergeFavorites(favorites) {
+  return { ...favorites[0], note: findLast(favorites, 'note')?.note ?? '' };
 }
 
 function createActions(set, get) {
@@ -39,7 +45,8 @@ function createActions(set, get) {
 
     /** Reinserts removed favorites at their former positions, with their notes. */
     restoreFavorites(removedFavorites) {
-      const favorites = uniqBy([...removedFavorites, ...get().favorites], 'institutionId');
+      const favoritesById = groupBy([...removedFavorites, ...get().favorites], 'institutionId');
+      const favorites = Object.values(favoritesById).map(mergeFavorites);
       set({ favorites: orderBy(favorites, 'addedAt', 'desc') });
     },
 

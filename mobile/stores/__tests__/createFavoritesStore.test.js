@@ -104,4 +104,17 @@ describe('restoreFavorites', () => {
 
     expect(listNotes(store)).toEqual(['상담 예약']);
   });
+
+  it('keeps a note that was written after the removal', async () => {
+    const store = await loadFavorites(['s-1']);
+    const { addFavorite, removeFavorite, restoreFavorites, setFavoriteNote } = store.getState();
+    setFavoriteNote('s-1', '상담 예약');
+    const removedFavorite = removeFavorite('s-1');
+    addFavorite(buildInstitution({ id: 's-1' }));
+    setFavoriteNote('s-1', '상담 완료');
+
+    restoreFavorites([removedFavorite]);
+
+    expect(listNotes(store)).toEqual(['상담 완료']);
+  });
 });
