@@ -14,6 +14,12 @@ function getLatestSequenceNumber(directory) {
   return Math.max(0, ...entries.map(({ name }) => Number(FILE_NAME_PATTERN.exec(name)?.[1] ?? 0)));
 }
 
+function deleteOtherFiles(directory, keptFileName) {
+  for (const entry of directory.list()) {
+    if (entry.name !== keptFileName) entry.delete();
+  }
+}
+
 export const datasetFileStore = {
   /** Resolves to the text of the last completed write, or to null if there is none. */
   async readText() {
@@ -29,18 +35,16 @@ export const datasetFileStore = {
   async writeText(text) {
     const directory = getDirectory();
     directory.create({ idempotent: true });
-    const fileName = getFileName(getLatestSequenceNumber(directory) + 1);
+    let sequenceNumber = getLatestSequenceNumber(directory);
     const tempFile = new File(directory, TEMP_FILE_NAME);
     try {
       tempFile.write(text);
-      tempFile.rename(fileName);
-    } catch (error) {
-      // On a full disk, the partial file would occupy the space that favorites need.
-      if (tempFile.exists) tempFile.delete();
-      throw error;
-    }
-    for (const entry of directory.list()) {
-      if (entry.name !== fileName) entry.delete();
+      tempFile.rename(getFileName(sequenceNumber + 1));
+      sequenceNumber += 1;
+    } finally {
+      // After a failure this deletes the partial files. Android 7 renames by copying, so a full
+      // disk can leave one under the new name too.
+      deleteOtherFiles(directory, getFileName(sequenceNumber));
     }
   },
 };

@@ -63,3 +63,15 @@ it.each(['write', 'rename'])('leaves only the previous file when %s fails', asyn
   expect(listFileNames()).toEqual(['institutions-1.json']);
   expect(await datasetFileStore.readText()).toBe('previous');
 });
+
+it('keeps the previous text when a rename fails after copying part of the file', async () => {
+  await datasetFileStore.writeText('previous');
+  jest.spyOn(File.prototype, 'rename').mockImplementation((fileName) => {
+    new File(directory, fileName).write('partial');
+    throw new Error('No space left on device');
+  });
+
+  await expect(datasetFileStore.writeText('next')).rejects.toThrow('No space left on device');
+
+  expect(await datasetFileStore.readText()).toBe('previous');
+});
