@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
+import { deferNextCall } from '../../../test/deferNextCall.js';
 import { createFakeKeyValueStorage } from '../../../test/fakes/createFakeKeyValueStorage.js';
 import { createDevicePushService } from '../createDevicePushService.js';
 import { defineNoticeTask } from '../noticeTask.js';
@@ -174,6 +175,19 @@ describe('the background task', () => {
     await pushService.setBackgroundPollingEnabled(false);
 
     expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith('poll-notices');
+  });
+
+  test('is not registered while its removal is pending', async () => {
+    const removal = deferNextCall(BackgroundTask.unregisterTaskAsync);
+
+    pushService.setBackgroundPollingEnabled(false);
+    const registration = pushService.setBackgroundPollingEnabled(true);
+    await removal.whenCalled;
+    const earlyCallCount = BackgroundTask.registerTaskAsync.mock.calls.length;
+    removal.resolve();
+    await registration;
+
+    expect(earlyCallCount).toBe(0);
   });
 
   test.each([
