@@ -5,6 +5,8 @@ export function createStorageStatusStore() {
   return createStore((set, get) => ({
     writeErrorCount: 0,
     unreadableKeys: [],
+    // The unreadable keys whose stored value is still in place and may load at the next launch.
+    readOnlyKeys: [],
 
     reportWriteError() {
       set({ writeErrorCount: get().writeErrorCount + 1 });
@@ -12,6 +14,11 @@ export function createStorageStatusStore() {
 
     reportUnreadableKey(key) {
       set({ unreadableKeys: [...get().unreadableKeys, key] });
+    },
+
+    reportReadOnlyKey(key) {
+      get().reportUnreadableKey(key);
+      set({ readOnlyKeys: [...get().readOnlyKeys, key] });
     },
   }));
 }

@@ -14,7 +14,7 @@ async function backUpValue(keyValueStorage, key, text, backupNumber = 1) {
  * neither loaded nor backed up: after a failed read or backup, writes reject until the next launch.
  */
 export function createValidatedStorage({ keyValueStorage, storageStatus, valueSchema }) {
-  const { reportUnreadableKey, reportWriteError } = storageStatus.getState();
+  const { reportReadOnlyKey, reportUnreadableKey, reportWriteError } = storageStatus.getState();
   let isWritable = false;
 
   async function readValue(key) {
@@ -41,7 +41,7 @@ export function createValidatedStorage({ keyValueStorage, storageStatus, valueSc
         isWritable = true;
         return value;
       } catch {
-        reportUnreadableKey(key);
+        reportReadOnlyKey(key);
         return null;
       }
     },

@@ -50,6 +50,27 @@ test('retries a failed subscribe', async () => {
   expect(await app.pushService.getTopics()).toEqual(['region:26']);
 });
 
+describe('after a run that could not read the settings', () => {
+  beforeEach(async () => {
+    const { getItem, items } = app.keyValueStorage;
+    const getItemExceptSettings = async (key) => {
+      if (key === 'settings') throw new Error('Database locked');
+      return items[key] ?? null;
+    };
+    await getItem.withImplementation(getItemExceptSettings, runTaskWithoutScreen);
+  });
+
+  test('the task is still scheduled', () => {
+    expect(app.pushService.isBackgroundPollingEnabled()).toBe(true);
+  });
+
+  test('the next run alerts', async () => {
+    await runTaskWithoutScreen();
+
+    expect(app.pushService.getPresentedIds()).toEqual(['notice-1']);
+  });
+});
+
 test('leaves no long poll running', async () => {
   await runTaskWithoutScreen();
 
