@@ -1,6 +1,8 @@
 import { KOREA_BOUNDS } from '@baeumgil/core';
 import { Camera, GeoJSONSource, Images, Layer, Map } from '@maplibre/maplibre-react-native';
+import noop from 'lodash/noop.js';
 import { useMemo, useRef, useState } from 'react';
+
 import { toCameraOptions, toViewport, ZOOM_LIMITS } from './camera.js';
 import { createMapStyle } from './style/createMapStyle.js';
 import {
@@ -31,12 +33,16 @@ export function NativeMapRenderer(props) {
     setCameraHandle(cameraHandle ?? cameraRef.current);
   }
 
-  async function dispatchNativePress({ nativeEvent: { lngLat, point } }) {
-    const [zoom, pinFeatures] = await Promise.all([
+  function dispatchNativePress({ nativeEvent: { lngLat, point } }) {
+    const queries = Promise.all([
       mapRef.current.getZoom(),
       mapRef.current.queryRenderedFeatures(point, { layers: PIN_LAYER_IDS }),
     ]);
-    dispatchPress({ lngLat, zoom, pinFeatures });
+    // The queries reject when the native view is removed before they run.
+    return queries.then(
+      ([zoom, pinFeatures]) => dispatchPress({ lngLat, zoom, pinFeatures }),
+      noop,
+    );
   }
 
   return (

@@ -163,6 +163,16 @@ describe('a press', () => {
 
     expect(onBackgroundPress).toHaveBeenCalledTimes(1);
   });
+
+  test('does not reject when the native view is removed during its query', async () => {
+    await renderLoadedMap();
+    mockMap.queryRenderedFeatures.mockRejectedValue(new Error('View not found'));
+    const { onPress } = screen.getByTestId('native-map').props;
+
+    const pendingPress = onPress({ nativeEvent: { lngLat: [127, 37.5], point: [100, 200] } });
+
+    await expect(pendingPress).resolves.toBeUndefined();
+  });
 });
 
 describe('loading', () => {
