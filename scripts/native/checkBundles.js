@@ -15,12 +15,16 @@ import { reportCheck } from './reportCheck.js';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'native');
 
+/** The Linux build of the Hermes compiler is x86-64 only, so Arm checks the JavaScript bundles. */
+const IS_LINUX_ARM = process.platform === 'linux' && process.arch === 'arm64';
+const EXPORT_OPTIONS = ['--source-maps', ...(IS_LINUX_ARM ? ['--no-bytecode'] : [])];
+
 function readJson(filePath) {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
 await ensureMapAsset({ dataDirectory: resolveDataDirectory(process.env) });
-runExpo(MOBILE_DIRECTORY, ['export', '--output-dir', OUTPUT_DIRECTORY, '--source-maps']);
+runExpo(MOBILE_DIRECTORY, ['export', '--output-dir', OUTPUT_DIRECTORY, ...EXPORT_OPTIONS]);
 
 const { fileMetadata } = readJson(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
 for (const platform of ['android', 'ios']) {
