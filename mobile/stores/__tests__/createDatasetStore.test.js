@@ -6,21 +6,21 @@ import { loadStores } from '../loadStores.js';
 
 const NEXT_DATASET = { version: '2026-06-01', institutions: [buildInstitution({ id: 's-0002' })] };
 
-async function launch(options) {
+async function launchApp(options) {
   const services = createFakeServices({ institutions: [buildInstitution()], ...options });
   const { dataset } = await loadStores(services);
   return { ...services, getState: dataset.getState };
 }
 
-function relaunch({ keyValueStorage, datasetFileStore }, options) {
-  return launch({ keyValueStorage, datasetFileStore, ...options });
+function relaunchApp({ keyValueStorage, datasetFileStore }, options) {
+  return launchApp({ keyValueStorage, datasetFileStore, ...options });
 }
 
 /** Launches on the storage of an earlier launch that downloaded version '2026-05-01'. */
 async function launchWithCache(options) {
-  const app = await launch();
+  const app = await launchApp();
   await app.getState().refreshDataset();
-  return relaunch(app, options);
+  return relaunchApp(app, options);
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2026-05-02T03:00:00Z') }));
@@ -28,7 +28,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('without a cache', () => {
   it('downloads the dataset', async () => {
-    const { getState } = await launch();
+    const { getState } = await launchApp();
 
     await getState().refreshDatasetIfDue();
 
@@ -41,7 +41,7 @@ describe('without a cache', () => {
   });
 
   it('is unavailable offline', async () => {
-    const { getState } = await launch({ isOnline: false });
+    const { getState } = await launchApp({ isOnline: false });
 
     await getState().refreshDatasetIfDue();
 
@@ -49,7 +49,7 @@ describe('without a cache', () => {
   });
 
   it('recovers on a retry once online', async () => {
-    const { getState, apiClient } = await launch({ isOnline: false });
+    const { getState, apiClient } = await launchApp({ isOnline: false });
     await getState().refreshDatasetIfDue();
     apiClient.setOnline(true);
 
@@ -59,7 +59,7 @@ describe('without a cache', () => {
   });
 
   it('reports the download progress', async () => {
-    const { getState, apiClient } = await launch();
+    const { getState, apiClient } = await launchApp();
     const download = deferNextCall(apiClient.downloadDataset);
     getState().refreshDataset();
     const [{ onProgress }] = await download.whenCalled;
@@ -70,7 +70,7 @@ describe('without a cache', () => {
   });
 
   it('serves a download that cannot be saved from memory', async () => {
-    const { getState, datasetFileStore } = await launch();
+    const { getState, datasetFileStore } = await launchApp();
     datasetFileStore.writeText.mockRejectedValue(new Error('Disk full'));
 
     await getState().refreshDataset();
@@ -79,7 +79,7 @@ describe('without a cache', () => {
   });
 
   it('saves on the next automatic refresh after a failed write', async () => {
-    const { getState, datasetFileStore } = await launch();
+    const { getState, datasetFileStore } = await launchApp();
     datasetFileStore.writeText.mockRejectedValueOnce(new Error('Disk full'));
     await getState().refreshDataset();
 
@@ -89,7 +89,7 @@ describe('without a cache', () => {
   });
 
   it('downloads once for concurrent refreshes', async () => {
-    const { getState, apiClient } = await launch();
+    const { getState, apiClient } = await launchApp();
 
     await Promise.all([getState().refreshDataset(), getState().refreshDataset()]);
 
@@ -203,7 +203,7 @@ describe.each([
   });
 
   it('loads the last good dataset at the next offline launch', async () => {
-    const { getState } = await relaunch(await failUpdate(), { isOnline: false });
+    const { getState } = await relaunchApp(await failUpdate(), { isOnline: false });
 
     await getState().refreshDatasetIfDue();
 

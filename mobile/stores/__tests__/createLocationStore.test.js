@@ -7,7 +7,7 @@ const BUSAN = { lat: 35.1798, lon: 129.075 };
 const TOKYO = { lat: 35.6762, lon: 139.6503 };
 
 /** `getState()` returns the state of the location store together with the settings toggle. */
-async function launch(deviceState, options) {
+async function launchApp(deviceState, options) {
   const services = createFakeServices(options);
   services.locationService.setDeviceState({ position: SEOUL, ...deviceState });
   const { location, settings } = await loadStores(services);
@@ -19,7 +19,7 @@ async function launch(deviceState, options) {
 }
 
 async function launchWithLocation() {
-  const app = await launch();
+  const app = await launchApp();
   await app.getState().enableLocation();
   jest.clearAllMocks();
   return app;
@@ -34,7 +34,7 @@ describe('enableLocation', () => {
     [{ position: null }, { status: 'timeout', position: null, locationEnabled: true }],
     [{ position: TOKYO }, { status: 'outsideKorea', position: null, locationEnabled: true }],
   ])('with device state %j gives %j', async (deviceState, expectedState) => {
-    const { getState } = await launch(deviceState);
+    const { getState } = await launchApp(deviceState);
 
     const status = await getState().enableLocation();
 
@@ -43,7 +43,7 @@ describe('enableLocation', () => {
   });
 
   it('reads no position after a denial', async () => {
-    const { getState, locationService } = await launch({ promptResult: 'denied' });
+    const { getState, locationService } = await launchApp({ promptResult: 'denied' });
 
     await getState().enableLocation();
 
@@ -57,7 +57,7 @@ describe('enableLocation', () => {
   });
 
   it('completes when the permission prompt causes a foreground refresh', async () => {
-    const { getState, locationService } = await launch();
+    const { getState, locationService } = await launchApp();
     const prompt = deferNextCall(locationService.requestPermission);
     const pendingStatus = getState().enableLocation();
     await prompt.whenCalled;
@@ -82,7 +82,7 @@ describe('disableLocation', () => {
     ['requestPermission', { status: 'granted', isApproximate: false }],
     ['getPosition', SEOUL],
   ])('discards the result of a pending %s', async (methodName, result) => {
-    const { getState, locationService } = await launch();
+    const { getState, locationService } = await launchApp();
     const call = deferNextCall(locationService[methodName]);
     const pendingStatus = getState().enableLocation();
     await call.whenCalled;
@@ -97,7 +97,7 @@ describe('disableLocation', () => {
 
 describe('requestLocationForNearby', () => {
   it('turns location on for a user who was never asked', async () => {
-    const { getState } = await launch();
+    const { getState } = await launchApp();
 
     await getState().requestLocationForNearby();
 
@@ -107,7 +107,7 @@ describe('requestLocationForNearby', () => {
   it('leaves location off at a later launch once the user has turned it off', async () => {
     const firstApp = await launchWithLocation();
     firstApp.getState().disableLocation();
-    const { getState } = await launch({}, { keyValueStorage: firstApp.keyValueStorage });
+    const { getState } = await launchApp({}, { keyValueStorage: firstApp.keyValueStorage });
 
     await getState().requestLocationForNearby();
 
@@ -115,7 +115,7 @@ describe('requestLocationForNearby', () => {
   });
 
   it('reads the position once the user has turned location on again', async () => {
-    const { getState } = await launch();
+    const { getState } = await launchApp();
     getState().disableLocation();
     await getState().enableLocation();
 
@@ -123,7 +123,7 @@ describe('requestLocationForNearby', () => {
   });
 
   it('does not prompt a user who granted an approximate permission', async () => {
-    const app = await launch({ permissionStatus: 'granted', isApproximate: true });
+    const app = await launchApp({ permissionStatus: 'granted', isApproximate: true });
 
     await app.getState().requestLocationForNearby();
 
@@ -148,7 +148,7 @@ describe('refreshPosition', () => {
   });
 
   it('turns location on after a denied permission is granted in the system settings', async () => {
-    const { getState, locationService } = await launch({ promptResult: 'denied' });
+    const { getState, locationService } = await launchApp({ promptResult: 'denied' });
     await getState().enableLocation();
     locationService.setDeviceState({ permissionStatus: 'granted' });
 
@@ -175,7 +175,7 @@ describe('refreshPosition', () => {
   });
 
   it('reads no position while location is off', async () => {
-    const { getState, locationService } = await launch({ permissionStatus: 'granted' });
+    const { getState, locationService } = await launchApp({ permissionStatus: 'granted' });
 
     await getState().refreshPosition();
 

@@ -1,12 +1,11 @@
 import { createFakeServices } from '../../test/createFakeServices.js';
+import { flushPromises } from '../../test/flushPromises.js';
 import { loadStores } from '../loadStores.js';
 import { startSync } from '../startSync.js';
 
 const NEXT_DAY = new Date('2026-05-03T03:00:00Z');
 
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
-
-async function launch({ locationEnabled = false, isActive = true } = {}) {
+async function launchApp({ locationEnabled = false, isActive = true } = {}) {
   const services = createFakeServices();
   services.appStateService.setActive(isActive);
   if (locationEnabled) services.locationService.setDeviceState({ permissionStatus: 'granted' });
@@ -28,25 +27,25 @@ afterEach(() => jest.useRealTimers());
 
 describe('at launch', () => {
   it('loads the dataset', async () => {
-    const { dataset } = await launch();
+    const { dataset } = await launchApp();
 
     expect(dataset.getState().status).toBe('ready');
   });
 
   it('reads the position while location is on', async () => {
-    const { location } = await launch({ locationEnabled: true });
+    const { location } = await launchApp({ locationEnabled: true });
 
     expect(location.getState().status).toBe('ready');
   });
 
   it('does not ask for the location permission', async () => {
-    const { locationService } = await launch();
+    const { locationService } = await launchApp();
 
     expect(locationService.requestPermission).not.toHaveBeenCalled();
   });
 
   it('makes no version request in the background', async () => {
-    const { apiClient } = await launch({ isActive: false });
+    const { apiClient } = await launchApp({ isActive: false });
 
     expect(apiClient.getDatasetVersion).not.toHaveBeenCalled();
   });
@@ -54,7 +53,7 @@ describe('at launch', () => {
 
 describe('on return to the foreground', () => {
   it('checks the version after 24 hours', async () => {
-    const app = await launch();
+    const app = await launchApp();
     jest.setSystemTime(NEXT_DAY);
 
     await returnToForeground(app);
@@ -63,7 +62,7 @@ describe('on return to the foreground', () => {
   });
 
   it('does not check the version again within 24 hours', async () => {
-    const app = await launch();
+    const app = await launchApp();
 
     await returnToForeground(app);
 
@@ -71,7 +70,7 @@ describe('on return to the foreground', () => {
   });
 
   it('refreshes the position while location is on', async () => {
-    const app = await launch({ locationEnabled: true });
+    const app = await launchApp({ locationEnabled: true });
     app.locationService.setDeviceState({ position: { lat: 35.18, lon: 129.07 } });
 
     await returnToForeground(app);
@@ -80,7 +79,7 @@ describe('on return to the foreground', () => {
   });
 
   it('makes no request once stopped', async () => {
-    const app = await launch();
+    const app = await launchApp();
     jest.setSystemTime(NEXT_DAY);
     app.stopSync();
 

@@ -1,11 +1,11 @@
 import { buildNotice } from '@baeumgil/core/test';
 
+import { flushPromises } from '../../../test/flushPromises.js';
 import { createPushServiceFixture, recordMessages } from './createPushServiceFixture.js';
 
 jest.useFakeTimers();
 
 const CENTER_NOTICE = buildNotice({ id: 'center-notice', source: 'center', centerId: 'e-0001' });
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 let pushService, feed, keyValueStorage;
 

@@ -1,12 +1,12 @@
 import { buildNotice } from '@baeumgil/core/test';
 
 import { createFakePush } from '../../../../dev/fakePush.js';
+import { flushPromises } from '../../../test/flushPromises.js';
 import { createPushServiceFixture, recordMessages } from './createPushServiceFixture.js';
 
 jest.useFakeTimers();
 
 const CENTER_NOTICE = buildNotice({ id: 'center-notice', source: 'center', centerId: 'e-0001' });
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 function createRealSubject() {
   const { pushService, feed, notificationAdapter } = createPushServiceFixture();

@@ -1,14 +1,11 @@
-import { createFakePush } from '../../../../dev/fakePush.js';
 import { createFakeServices } from '../../../test/createFakeServices.js';
+import { flushPromises } from '../../../test/flushPromises.js';
 import { loadStores } from '../../loadStores.js';
 import { startNoticeSync } from '../startNoticeSync.js';
 
-/** Needs Jest's fake timers. */
-export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
-
 /** Loads the stores on fakes. Pass an earlier result to reuse its storage and push service. */
-export async function loadApp({ keyValueStorage, pushService = createFakePush() } = {}) {
-  const services = { ...createFakeServices({ keyValueStorage }), pushService };
+export async function loadApp({ keyValueStorage, pushService } = {}) {
+  const services = createFakeServices({ keyValueStorage, pushService });
   const stores = await loadStores(services);
   return {
     ...services,

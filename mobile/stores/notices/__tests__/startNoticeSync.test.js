@@ -1,7 +1,8 @@
 import { buildCenter, buildInstitution, buildNotice } from '@baeumgil/core/test';
 
+import { flushPromises } from '../../../test/flushPromises.js';
 import { startNoticeSync } from '../startNoticeSync.js';
-import { flushPromises, launchApp, loadApp } from './noticeFixtures.js';
+import { launchApp, loadApp } from './noticeFixtures.js';
 
 jest.useFakeTimers();
 
