@@ -7,6 +7,20 @@ import { HttpError, sendError } from './routes/errors.js';
 
 const RATE_LIMIT_WINDOW_MS = 60_000;
 
+/** Omits the headers that affect only HTML pages: they would outweigh a poll's reply. */
+const HELMET_OPTIONS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xXssProtection: false,
+};
+
 function disableCaching(_request, response, next) {
   response.set('Cache-Control', 'no-store');
   next();
@@ -44,7 +58,7 @@ export function createApp({ router, logger, rateLimitPerMinute, trustProxy }) {
   // Only the dataset is cacheable, and its ETag is computed once per version.
   app.disable('etag');
 
-  app.use(createRequestLogger(logger), helmet(), disableCaching);
+  app.use(createRequestLogger(logger), helmet(HELMET_OPTIONS), disableCaching);
   app.use(rejectRequestBody, createRateLimiter(rateLimitPerMinute));
   app.use(router);
   app.use(rejectUnknownRoute, sendError);
