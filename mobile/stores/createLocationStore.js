@@ -1,6 +1,12 @@
-import { isWithinBounds, KOREA_BOUNDS } from '@baeumgil/core';
-import isEqual from 'lodash/isEqual.js';
+import { calculateDistanceMeters, isWithinBounds, KOREA_BOUNDS } from '@baeumgil/core';
 import { createStore } from 'zustand/vanilla';
+
+// A smaller difference between two readings is GPS noise; it must not re-sort lists or move the map.
+const MIN_MOVE_METERS = 30;
+
+function isSamePosition(first, second) {
+  return first && second && calculateDistanceMeters(first, second) < MIN_MOVE_METERS;
+}
 
 /**
  * Holds the position in memory only. `position` is null whenever distances must be hidden.
@@ -49,11 +55,10 @@ export function createLocationStore({ services, settings }) {
 
   function setLocation({ status, position = null, isApproximate = false }) {
     pendingRequest = null;
-    // An unchanged position keeps its identity, so that lists are not sorted again.
     const previousPosition = getState().position;
     setState({
       status,
-      position: isEqual(position, previousPosition) ? previousPosition : position,
+      position: isSamePosition(position, previousPosition) ? previousPosition : position,
       isApproximate,
     });
   }
@@ -62,7 +67,8 @@ export function createLocationStore({ services, settings }) {
     pendingRequest?.controller.abort();
     const controller = new AbortController();
     const promise = readLocation({ canPrompt, signal: controller.signal })
-      .catch(() => ({ status: 'timeout' }))
+      // The earlier position is still the best estimate, indoors for example.
+      .catch(() => ({ ...getState(), status: 'timeout' }))
       .then((location) => {
         if (!controller.signal.aborted) setLocation(location);
         return getState().status;

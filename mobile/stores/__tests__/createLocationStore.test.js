@@ -134,7 +134,7 @@ describe('requestLocationForNearby', () => {
 describe('refreshPosition', () => {
   it.each([
     [{ position: BUSAN }, { status: 'ready', position: BUSAN }],
-    [{ position: null }, { status: 'timeout', position: null }],
+    [{ position: null }, { status: 'timeout', position: SEOUL }],
     [{ permissionStatus: 'denied' }, { status: 'denied', position: null, locationEnabled: false }],
     [{ permissionStatus: 'undetermined' }, { status: 'off', locationEnabled: false }],
     [{ hasServicesEnabled: false }, { status: 'servicesOff', locationEnabled: true }],
@@ -165,9 +165,10 @@ describe('refreshPosition', () => {
     expect(getState()).toMatchObject({ status: 'locating', position: SEOUL });
   });
 
-  it('keeps the identity of an unchanged position', async () => {
-    const { getState } = await launchWithLocation();
+  it('keeps the identity of a position that moved 11 m', async () => {
+    const { getState, locationService } = await launchWithLocation();
     const { position } = getState();
+    locationService.setDeviceState({ position: { ...SEOUL, lat: SEOUL.lat + 0.0001 } });
 
     await getState().refreshPosition();
 
