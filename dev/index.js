@@ -22,6 +22,7 @@ const apiClient = createApiClient({ baseUrl: '/api' });
 const services = {
   accessibilityService: createBrowserAccessibilityService(),
   apiClient,
+  appearanceService: { applyTheme: noop },
   appStateService: browserAppStateService,
   clipboardService: { copyText: (text) => navigator.clipboard.writeText(text) },
   datasetFileStore: browserDatasetFileStore,

@@ -1,5 +1,4 @@
-import { SCREEN_MARGIN } from '@baeumgil/mobile/constants/layout.js';
-import { getMapPadding } from '@baeumgil/mobile/helpers/nearbyCamera.js';
+import { calculateMapLayout } from '@baeumgil/mobile/helpers/nearbyCamera.js';
 import { createI18n } from '@baeumgil/mobile/locales/createI18n.js';
 import { expect } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp.js';
@@ -9,10 +8,10 @@ const PIN_HEAD_OFFSET = 21;
 
 /** Drives the app in the browser preview. `t` translates into the language of the page. */
 export class AppPage {
-  constructor(page, { languageCode = 'ko', topInset = 0 } = {}) {
+  constructor(page, { languageCode = 'ko', insets = { top: 0, bottom: 0 } } = {}) {
     this.page = page;
     this.t = createI18n(languageCode).t;
-    this.topInset = topInset;
+    this.insets = insets;
   }
 
   /** Opens the app. `storedStates` maps a store's key to the state it holds on the first launch. */
@@ -65,9 +64,12 @@ export class AppPage {
   async tapPin(northKm) {
     const map = await this.waitForMap();
     const { width, height } = await map.boundingBox();
-    const { top, bottom } = getMapPadding(this.topInset);
-    const pointsPerKm = (width / 2 - SCREEN_MARGIN) / DEFAULT_RADIUS_KM;
-    const y = (top + height - bottom) / 2 - northKm * pointsPerKm - PIN_HEAD_OFFSET;
+    const { padding, diameter } = calculateMapLayout({
+      frame: this.page.viewportSize(),
+      insets: this.insets,
+    });
+    const pointsPerKm = diameter / 2 / DEFAULT_RADIUS_KM;
+    const y = (padding.top + height - padding.bottom) / 2 - northKm * pointsPerKm - PIN_HEAD_OFFSET;
     await map.tap({ position: { x: width / 2, y } });
   }
 

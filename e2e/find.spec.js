@@ -43,7 +43,7 @@ test('a school found by name can be called', async ({ page }) => {
   );
   await app.enterQuery('한 빛');
   await hostedSearch;
-  await expect(app.getControl('누리학교')).toBeHidden();
+  await app.getControl('누리학교').waitFor({ state: 'hidden' });
 
   await app.tapControl('한빛학교');
   await app.tapControl('전화하기');
@@ -55,7 +55,7 @@ test('a school found by the hearing chip can be shared', async ({ page }) => {
   await app.launchApp();
   await app.openSearch('school');
   await app.tapControl('청각장애', 'checkbox');
-  await expect(app.getControl('누리학교')).toBeHidden();
+  await app.getControl('누리학교').waitFor({ state: 'hidden' });
 
   await app.tapControl('한빛학교');
   await app.tapControl('공유');
@@ -84,14 +84,23 @@ test.describe('with a saved school', () => {
     await app.tapControl('한빛학교 즐겨찾기', 'checkbox');
   });
 
-  test('a left swipe reveals Delete, and Undo restores the row', async ({ page }) => {
+  async function deleteBySwipe() {
     await app.openTab('favorites');
-
     await app.swipeLeft(app.getControl('한빛학교'), 120);
     await app.tapControl('한빛학교 삭제');
+  }
+
+  test('a left swipe reveals Delete, which removes the row', async ({ page }) => {
+    await deleteBySwipe();
+
     await expect(page.getByText('아직 즐겨찾기가 없어요')).toBeVisible();
+  });
+
+  test('Undo restores a deleted row', async () => {
+    await deleteBySwipe();
 
     await app.tapControl('되돌리기');
+
     await expect(app.getControl('한빛학교')).toBeVisible();
   });
 

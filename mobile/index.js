@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 
 import { App } from './app/App.jsx';
 import { accessibilityService } from './services/accessibilityService.js';
+import { appearanceService } from './services/appearanceService.js';
 import { appStateService } from './services/appStateService.js';
 import { clipboardService } from './services/clipboardService.js';
 import { createApiClient } from './services/createApiClient.js';
@@ -25,6 +26,7 @@ const apiClient = createApiClient({ baseUrl: Constants.expoConfig.extra.apiUrl }
 const services = {
   accessibilityService,
   apiClient,
+  appearanceService,
   appStateService,
   clipboardService,
   datasetFileStore,

@@ -22,7 +22,7 @@ test('kept chips and a pan', async ({ app, launchApp, captureState }) => {
   await app.openSearch('school');
   await app.tapControl(app.t('disabilityAreas.intellectual'), 'checkbox');
   await app.tapControl(app.t('actions.map'));
-  await app.swipeLeft(await app.waitForMap(), 30);
+  await app.swipeLeft(await app.waitForMap(), 60);
   await captureState('nearby-panned');
 });
 

@@ -14,6 +14,8 @@ test('settings', async ({ app, apiServer, launchApp, captureState }) => {
   await captureState('settings-refresh-failed');
   await app.tapControl(app.t('about.title'));
   await captureState('about');
+  await app.tapControl(app.t('licenses.title'));
+  await captureState('licenses');
 });
 
 test('refused permissions', async ({ app, context, launchApp, captureState }) => {

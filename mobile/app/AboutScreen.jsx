@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../components/common/AppText.jsx';
+import { Chevron } from '../components/common/Chevron.jsx';
 import { Footnote } from '../components/common/Footnote.jsx';
-import { ListRow } from '../components/common/ListRow.jsx';
 import { RowGroup } from '../components/common/RowGroup.jsx';
 import { SectionHeading } from '../components/common/SectionHeading.jsx';
 import { ScrollScreen } from '../components/navigation/ScrollScreen.jsx';
 import { SettingRow } from '../components/settings/SettingRow.jsx';
-import { LICENSES } from '../constants/licenses.js';
 import { useServices } from '../context/ServicesContext.js';
+import { useViewNavigation } from '../hooks/useViewNavigation.js';
 
 const PRIVACY_ICONS = {
   kept: 'phone-portrait-outline',
@@ -25,6 +25,7 @@ const SOURCE_ICONS = {
 export function AboutScreen() {
   const { t } = useTranslation();
   const { mapAttribution } = useServices();
+  const { openView } = useViewNavigation();
 
   const renderTopics = (iconsByTopic) =>
     Object.entries(iconsByTopic).map(([topic, icon]) => (
@@ -44,11 +45,13 @@ export function AboutScreen() {
       <SectionHeading>{t('about.sourcesHeading')}</SectionHeading>
       <RowGroup>{renderTopics(SOURCE_ICONS)}</RowGroup>
       <Footnote>{t('about.accuracyHint')}</Footnote>
-      <SectionHeading>{t('about.licensesHeading')}</SectionHeading>
       <RowGroup>
-        {LICENSES.map(({ name, works }) => (
-          <ListRow key={name} title={name} titleVariant="body" subtitle={works.join(', ')} />
-        ))}
+        <SettingRow
+          icon="document-text-outline"
+          title={t('licenses.title')}
+          trailing={<Chevron />}
+          onPress={() => openView('licenses')}
+        />
       </RowGroup>
     </ScrollScreen>
   );

@@ -8,10 +8,8 @@ import { HorizontalScroller } from '../components/common/HorizontalScroller.jsx'
 import { ComparisonTable } from '../components/favorites/ComparisonTable.jsx';
 import { StateMessage } from '../components/feedback/StateMessage.jsx';
 import { ScrollScreen } from '../components/navigation/ScrollScreen.jsx';
+import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '../constants/favoriteLimits.js';
 import { useFavoriteSections } from '../hooks/useFavoriteSections.js';
-
-export const MIN_COMPARED_COUNT = 2;
-const MAX_COMPARED_COUNT = 3;
 
 export function CompareScreen() {
   const { t } = useTranslation();

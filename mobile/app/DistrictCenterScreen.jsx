@@ -15,7 +15,7 @@ import { ValueRow } from '../components/settings/ValueRow.jsx';
 import { SCROLL_CONTENT_STYLE } from '../constants/layout.js';
 import { useAppStore } from '../context/StoresContext.js';
 import { formatAreaFilter } from '../helpers/filterText.js';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useFocusOnChange } from '../hooks/useFocusOnChange.js';
 
 /** Picks the child's district and shows the support center that serves it. */
 export function DistrictCenterScreen() {
@@ -23,8 +23,7 @@ export function DistrictCenterScreen() {
   const homeRegion = useAppStore('settings', (settings) => settings.homeRegion);
   const [area, setArea] = useState({ region: homeRegion, district: null });
   const areaText = formatAreaFilter(t, area);
-  const resultHeading = area.district && t('details.districtCenters', { area: areaText });
-  useAnnouncement(resultHeading);
+  const resultHeadingRef = useFocusOnChange(areaText);
 
   return (
     <Screen>
@@ -42,7 +41,9 @@ export function DistrictCenterScreen() {
                   onPress={() => setArea({ ...area, district: null })}
                 />
               </Card>
-              <SectionHeading>{resultHeading}</SectionHeading>
+              <SectionHeading ref={resultHeadingRef}>
+                {t('details.districtCenters', { area: areaText })}
+              </SectionHeading>
               <DistrictCenters {...area} CenterComponent={CenterSummary} />
             </>
           ) : (

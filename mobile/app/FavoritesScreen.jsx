@@ -8,11 +8,11 @@ import { FavoriteRow } from '../components/favorites/FavoriteRow.jsx';
 import { FullScreenState } from '../components/feedback/FullScreenState.jsx';
 import { Screen } from '../components/navigation/Screen.jsx';
 import { ScreenHeader } from '../components/navigation/ScreenHeader.jsx';
+import { MIN_COMPARED_COUNT } from '../constants/favoriteLimits.js';
 import { SCROLL_CONTENT_STYLE } from '../constants/layout.js';
 import { useFavoriteSections } from '../hooks/useFavoriteSections.js';
 import { useShareInstitutions } from '../hooks/useShareInstitutions.js';
 import { useViewNavigation } from '../hooks/useViewNavigation.js';
-import { MIN_COMPARED_COUNT } from './CompareScreen.jsx';
 
 const renderRow = ({ item }) => (
   <FavoriteRow favorite={item.favorite} institution={item.institution} />
@@ -64,7 +64,7 @@ export function FavoritesScreen() {
         sections={sections}
         renderItem={renderRow}
         renderSectionHeader={({ section }) => (
-          <SectionHeading>{`${t(`kinds.${section.key}.title`)} ${section.data.length}`}</SectionHeading>
+          <SectionHeading>{`${t(`kinds.${section.key}.title`)} · ${section.data.length}`}</SectionHeading>
         )}
         ListFooterComponent={<Footnote isCentered>{t('favorites.swipeHint')}</Footnote>}
         stickySectionHeadersEnabled={false}

@@ -10,7 +10,7 @@ export function NearbyScreen({ kind, filters }) {
   // Screen readers cannot reach map pins, so their users start on the list.
   const { isScreenReaderEnabled } = useAccessibilityPreferences();
   const [mode, setMode] = useState(isScreenReaderEnabled ? 'list' : 'map');
-  const nearbyArea = useNearbyArea();
+  const nearbyArea = useNearbyArea(filters);
   const results = useNearbyInstitutions({ kind, filters, area: nearbyArea.area });
   const nearbyProps = { kind, filters, nearbyArea, results };
 

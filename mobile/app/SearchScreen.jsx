@@ -2,6 +2,7 @@ import { EMPTY_FILTERS } from '@baeumgil/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '../components/common/IconButton.jsx';
 import { DatasetGate } from '../components/feedback/DatasetGate.jsx';
 import { Screen } from '../components/navigation/Screen.jsx';
 import { ScreenHeader } from '../components/navigation/ScreenHeader.jsx';
@@ -12,6 +13,8 @@ import { MapButton } from '../components/search/MapButton.jsx';
 import { ResultList } from '../components/search/ResultList.jsx';
 import { ResultToolbar } from '../components/search/ResultToolbar.jsx';
 import { SearchField } from '../components/search/SearchField.jsx';
+import { useAccessibilityPreferences } from '../context/AccessibilityProvider.jsx';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { useSearchResults } from '../hooks/useSearchResults.js';
 import { useViewNavigation } from '../hooks/useViewNavigation.js';
 
@@ -25,6 +28,13 @@ export function SearchScreen({ kind, initialQuery = '' }) {
   const results = useSearchResults(search);
   const hasFilters = kind !== 'center';
   const updateFilters = (changedFilters) => setFilters({ ...filters, ...changedFilters });
+  const openNearby = () => openView('nearby', { kind, filters });
+
+  // A screen reader reaches a floating button only after every row.
+  const { isScreenReaderEnabled } = useAccessibilityPreferences();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isMapButtonFloating =
+    results.totalCount > 0 && !isScreenReaderEnabled && !isKeyboardVisible;
 
   const listHeader = (
     <>
@@ -53,17 +63,17 @@ export function SearchScreen({ kind, initialQuery = '' }) {
 
   return (
     <Screen>
-      <ScreenHeader title={t(`kinds.${kind}.title`)} />
+      <ScreenHeader title={t(`kinds.${kind}.title`)}>
+        {!isMapButtonFloating && (
+          <IconButton icon="map-outline" label={t('actions.map')} onPress={openNearby} />
+        )}
+      </ScreenHeader>
       <SearchField
         initialQuery={initialQuery}
         placeholder={t(`kinds.${kind}.searchPlaceholder`)}
         onQueryChange={setQuery}
       />
       <DatasetGate>
-        {/* Before the list, so that a screen reader reaches it without passing every row. */}
-        {results.totalCount > 0 && (
-          <MapButton onPress={() => openView('nearby', { kind, filters })} />
-        )}
         <ResultList
           {...search}
           results={results}
@@ -71,6 +81,7 @@ export function SearchScreen({ kind, initialQuery = '' }) {
           emptyState={emptyState}
           onIncludeUnconfirmed={() => updateFilters({ shouldIncludeUnconfirmedSchools: true })}
         />
+        {isMapButtonFloating && <MapButton onPress={openNearby} />}
       </DatasetGate>
       {isFilterSheetOpen && (
         <FilterSheet

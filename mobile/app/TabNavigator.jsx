@@ -3,17 +3,17 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-import { Toast } from '../components/feedback/Toast.jsx';
+import { Toasts } from '../components/feedback/Toasts.jsx';
 import { TabBar } from '../components/navigation/TabBar.jsx';
 import { ViewStack } from '../components/navigation/ViewStack.jsx';
+import { TABS } from '../constants/tabs.js';
 import { useTheme, useThemedStyles } from '../context/AppearanceProvider.jsx';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { useNotificationTap } from '../hooks/useNotificationTap.js';
 import { useStorageToasts } from '../hooks/useStorageToasts.js';
 import { SCREENS } from './screens.js';
-
-const TAB_NAMES = ['find', 'favorites', 'settings'];
 
 const Tabs = createBottomTabNavigator();
 
@@ -28,29 +28,34 @@ export function TabNavigator() {
   const tabNavigationRef = useNavigationContainerRef();
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
   const [tabBarHeight, setTabBarHeight] = useState(0);
+  const isKeyboardVisible = useIsKeyboardVisible();
   useNotificationTap(tabNavigationRef, isNavigatorReady);
   useStorageToasts();
 
   return (
-    <View style={styles.background}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
-      <NavigationContainer ref={tabNavigationRef} onReady={() => setIsNavigatorReady(true)}>
-        <Tabs.Navigator
-          screenOptions={{ headerShown: false, sceneStyle: styles.background }}
-          tabBar={(tabBarProps) => <TabBar {...tabBarProps} onHeightChange={setTabBarHeight} />}
-        >
-          {TAB_NAMES.map((name) => (
-            <Tabs.Screen
-              key={name}
-              name={name}
-              component={TabContent}
-              options={{ title: t(`tabs.${name}`) }}
-            />
-          ))}
-        </Tabs.Navigator>
-      </NavigationContainer>
-      <Toast bottomOffset={tabBarHeight} />
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.background}>
+      <View style={styles.background}>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <NavigationContainer ref={tabNavigationRef} onReady={() => setIsNavigatorReady(true)}>
+          <Tabs.Navigator
+            screenOptions={{ headerShown: false, sceneStyle: styles.background }}
+            tabBar={(tabBarProps) =>
+              !isKeyboardVisible && <TabBar {...tabBarProps} onHeightChange={setTabBarHeight} />
+            }
+          >
+            {Object.keys(TABS).map((name) => (
+              <Tabs.Screen
+                key={name}
+                name={name}
+                component={TabContent}
+                options={{ title: t(`tabs.${name}`) }}
+              />
+            ))}
+          </Tabs.Navigator>
+        </NavigationContainer>
+        <Toasts bottomOffset={isKeyboardVisible ? 0 : tabBarHeight} />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

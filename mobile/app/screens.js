@@ -6,6 +6,7 @@ import { FavoritesScreen } from './FavoritesScreen.jsx';
 import { GuideScreen } from './GuideScreen.jsx';
 import { HomeScreen } from './HomeScreen.jsx';
 import { InstitutionMapScreen } from './InstitutionMapScreen.jsx';
+import { LicensesScreen } from './LicensesScreen.jsx';
 import { NearbyScreen } from './NearbyScreen.jsx';
 import { NoteScreen } from './NoteScreen.jsx';
 import { NoticeScreen } from './NoticeScreen.jsx';
@@ -23,6 +24,7 @@ export const SCREENS = {
   guide: GuideScreen,
   home: HomeScreen,
   institutionMap: InstitutionMapScreen,
+  licenses: LicensesScreen,
   nearby: NearbyScreen,
   note: NoteScreen,
   notice: NoticeScreen,

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
@@ -22,11 +22,16 @@ function useLanguageCode() {
 
 /** Provides the theme and the translations that the settings select. */
 export function AppearanceProvider({ children }) {
+  const { appearanceService } = useServices();
   const systemColorScheme = useColorScheme();
   const themeSetting = useAppStore('settings', (settings) => settings.theme);
   const isColorBlind = useAppStore('settings', (settings) => settings.colorBlindModeEnabled);
   const isDark = (themeSetting === 'system' ? systemColorScheme : themeSetting) === 'dark';
   const languageCode = useLanguageCode();
+
+  useEffect(() => {
+    appearanceService.applyTheme(themeSetting);
+  }, [appearanceService, themeSetting]);
 
   const theme = useMemo(() => createTheme({ isDark, isColorBlind }), [isDark, isColorBlind]);
   const i18n = useMemo(() => createI18n(languageCode), [languageCode]);

@@ -10,15 +10,16 @@ const FOCUS_DELAY_MS = TRANSITION_DURATION_MS + 100;
 const FocusScopeContext = createContext(null);
 
 /**
- * Owns the screen reader focus of one view or sheet. When the scope becomes active, or a scope
- * nested in it closes, focus moves to its last pressed control, or else to its heading.
+ * Owns the screen reader focus of one view or sheet. When the scope becomes active, its heading is
+ * replaced or a nested scope closes, focus moves to its last pressed control, or else to its heading.
  */
 export function FocusScope({ isActive = true, children }) {
   const { accessibilityService } = useServices();
   const { isScreenReaderEnabled } = useAccessibilityPreferences();
   const parentScope = useFocusScope();
-  const headingRef = useRef(null);
-  const lastPressRef = useRef(null);
+  const [headingElement, setHeadingElement] = useState(null);
+  const [requestCount, setRequestCount] = useState(0);
+  const targetRef = useRef(null);
   const [hasNestedScope, setHasNestedScope] = useState(false);
   const shouldTakeFocus = isScreenReaderEnabled && isActive && !hasNestedScope;
 
@@ -30,18 +31,22 @@ export function FocusScope({ isActive = true, children }) {
   useEffect(() => {
     if (!shouldTakeFocus) return undefined;
     const timer = setTimeout(() => {
-      const element = lastPressRef.current?.controlRef.current ?? headingRef.current;
+      const element = targetRef.current?.elementRef.current ?? headingElement;
       if (element) accessibilityService.moveFocus(element);
     }, FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [shouldTakeFocus, accessibilityService]);
+  }, [shouldTakeFocus, headingElement, requestCount, accessibilityService]);
 
   const scope = useMemo(
     () => ({
-      headingRef,
+      setHeadingElement,
       setHasNestedScope,
-      recordPress(controlRef) {
-        lastPressRef.current = { controlRef };
+      recordPress(elementRef) {
+        targetRef.current = { elementRef };
+      },
+      requestFocus(elementRef) {
+        targetRef.current = { elementRef };
+        setRequestCount((count) => count + 1);
       },
     }),
     [],

@@ -16,7 +16,7 @@ export function useFavorite(institutionId) {
 
   /** Saving again while Undo is still offered keeps the note, as Undo would. */
   function addWithPendingNote(institution) {
-    const pendingFavorite = stores.toast.getState().toast?.removedFavorites.find(hasInstitutionId);
+    const pendingFavorite = stores.toast.getState().removedFavorites.findLast(hasInstitutionId);
     addFavorite(institution);
     if (pendingFavorite) setFavoriteNote(institutionId, pendingFavorite.note);
   }

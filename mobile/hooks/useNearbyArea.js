@@ -2,16 +2,21 @@ import { getRegion, SEOUL_REGION_CODE } from '@baeumgil/core';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useAppStore } from '../context/StoresContext.js';
+import { findAreaCenter } from '../helpers/findAreaCenter.js';
+import { useSearchIndex } from './useSearchIndex.js';
 
 /**
- * Holds the searched circle, `area`. Until `selectCenter` moves it, its center is the user's
- * position, or without one the capital of the home region.
+ * Holds the searched circle, `area`. Until `selectCenter` moves it, its center is the area chosen
+ * in `filters`, else the user's position, else the capital of the home region.
  */
-export function useNearbyArea() {
+export function useNearbyArea(filters) {
+  const { institutions } = useSearchIndex();
   const { homeRegion, radiusKm, updateSettings } = useAppStore('settings');
   const { position, requestLocationForNearby, refreshPosition } = useAppStore('location');
   // Wrapped in an object so that repeating a choice gives a new `area`, which moves the camera.
-  const [centerChoice, setCenterChoice] = useState({ point: null });
+  const [centerChoice, setCenterChoice] = useState(() => ({
+    point: filters.region && findAreaCenter(institutions, filters),
+  }));
   const capital = getRegion(homeRegion ?? SEOUL_REGION_CODE).capital;
   const { lat, lon } = centerChoice.point ?? position ?? capital;
 

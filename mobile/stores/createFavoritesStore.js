@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 import { z } from 'zod';
 
+import { MAX_NOTE_LENGTH } from '../constants/favoriteLimits.js';
 import { createPersistedStore } from './createPersistedStore.js';
 
 const favoriteSchema = z.object({
@@ -50,7 +51,9 @@ function createActions(set, get) {
       set({ favorites: orderBy(favorites, 'addedAt', 'desc') });
     },
 
-    setFavoriteNote(id, note) {
+    /** Stores the first `MAX_NOTE_LENGTH` characters of `text`, trimmed. */
+    setFavoriteNote(id, text) {
+      const note = [...text].slice(0, MAX_NOTE_LENGTH).join('').trim();
       set({
         favorites: get().favorites.map((favorite) =>
           favorite.institutionId === id ? { ...favorite, note } : favorite,

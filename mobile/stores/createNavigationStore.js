@@ -1,15 +1,14 @@
+import mapValues from 'lodash/mapValues.js';
 import uniqueId from 'lodash/uniqueId.js';
 import { createStore } from 'zustand/vanilla';
+
+import { TABS } from '../constants/tabs.js';
 
 function createView(name, params = {}) {
   return { key: uniqueId(`${name}-`), name, params };
 }
 
-const ROOT_HISTORIES = {
-  find: [createView('home')],
-  favorites: [createView('favorites')],
-  settings: [createView('settings')],
-};
+const ROOT_HISTORIES = mapValues(TABS, ({ rootViewName }) => [createView(rootViewName)]);
 
 /** Holds each tab's history of views. Index 0 is the tab's root view and is never removed. */
 export function createNavigationStore() {

@@ -1,26 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
-/**
- * Holds the one visible toast, `{messageKey, removedFavorites}`. A toast with `removedFavorites`
- * offers Undo.
- */
+/** Holds two independent toasts, so that a message never replaces a pending Undo. */
 export function createToastStore() {
-  return createStore((set) => ({
-    toast: null,
-    showToast(messageKey) {
-      set({ toast: { messageKey, removedFavorites: [] } });
-    },
-    /** Adds `favorite` to the visible Undo toast, so that one Undo restores a run of removals. */
-    showUndoToast(favorite) {
-      set(({ toast }) => ({
-        toast: {
-          messageKey: 'favorites.removed',
-          removedFavorites: [...(toast?.removedFavorites ?? []), favorite],
-        },
-      }));
-    },
-    dismissToast() {
-      set({ toast: null });
-    },
+  return createStore((set, get) => ({
+    message: null,
+    removedFavorites: [],
+    showToast: (messageKey) => set({ message: { key: messageKey } }),
+    dismissToast: () => set({ message: null }),
+    /** Adds `favorite` to the Undo toast, so that one Undo restores a run of removals. */
+    showUndoToast: (favorite) => set({ removedFavorites: [...get().removedFavorites, favorite] }),
+    dismissUndoToast: () => set({ removedFavorites: [] }),
   }));
 }

@@ -35,6 +35,7 @@ export function createFakeServices({
       openSystemSettings: jest.fn(async () => {}),
       openLocationSettings: jest.fn(async () => {}),
     },
+    appearanceService: { applyTheme: jest.fn() },
     shareService: { shareText: jest.fn(async () => {}) },
     clipboardService: { copyText: jest.fn(async () => {}) },
     hapticsService: { playLightImpact: jest.fn() },

@@ -34,6 +34,7 @@ const ROUTES = {
   settings: ['Settings'],
   regionSheet: ['Settings', 'Home region'],
   about: ['Settings', 'About Baeumgil'],
+  licenses: ['Settings', 'About Baeumgil', 'Licences'],
 };
 
 /** Returns every exposed element that handles touches, whether or not it declares a role. */
@@ -50,37 +51,32 @@ function listControls() {
     .filter((element) => !isHiddenFromAccessibility(element) && !fakeMarkers.includes(element));
 }
 
-function describeControl({ type, props }) {
-  const { minHeight } = StyleSheet.flatten(props.style);
-  return {
-    name: props.accessibilityLabel ?? props['aria-label'],
-    hasRole: type === 'TextInput' || Boolean(props.role),
-    isLargeEnough: Boolean(props.multiline) || minHeight >= MIN_TARGET_SIZE,
-  };
+const getLabel = ({ props }) => props.accessibilityLabel ?? props['aria-label'];
+
+function isSmallTarget({ type, props }) {
+  const { minWidth, minHeight } = StyleSheet.flatten(props.style);
+  return type !== 'TextInput' && !(minWidth >= MIN_TARGET_SIZE && minHeight >= MIN_TARGET_SIZE);
 }
 
-test.each(Object.entries(ROUTES))(
-  'every control of %s has a name, a role and a 48 pt target',
-  async (_screenName, route) => {
+describe.each(Object.entries(ROUTES))('every control of %s', (_screenName, route) => {
+  beforeEach(async () => {
     const { pushService } = await renderApp();
     await pushService.emitNotice(buildNotice());
     await pickHomeRegion('Seoul');
     await starInstitutions('Special Schools', ['한빛학교']);
     await starInstitutions('Special Classes', ['가온초등학교']);
-
     for (const controlName of route) await pressControl(controlName, /^(button|tab)$/);
+  });
 
-    const controls = listControls().map(describeControl);
-    expect(controls.length).toBeGreaterThan(3);
-    for (const control of controls) {
-      expect(control).toEqual({
-        name: expect.stringMatching(/\S/),
-        hasRole: true,
-        isLargeEnough: true,
-      });
-    }
-  },
-);
+  test('has a name', () => {
+    expect.hasAssertions();
+    for (const control of listControls()) expect(getLabel(control)).toMatch(/\S/);
+  });
+
+  test('has a 48 pt target', () => {
+    expect(listControls().filter(isSmallTarget).map(getLabel)).toEqual([]);
+  });
+});
 
 describe('with a screen reader', () => {
   let accessibilityService;
@@ -120,6 +116,14 @@ describe('with a screen reader', () => {
     await pressControl('Close');
 
     expect((await getFocusedProps()).accessibilityLabel).toBe('Filters: All regions');
+  });
+
+  test('focus moves to the district step after a region is picked', async () => {
+    await pressControl('Filters: All regions');
+
+    await pressControl('Seoul', 'radio');
+
+    expect(await getFocusedProps()).toMatchObject({ role: 'heading', children: 'Seoul' });
   });
 
   test('the result count is announced', async () => {

@@ -28,10 +28,10 @@ test("Back closes the marker's sheet before its view", async () => {
 
   await pressHardwareBack();
 
-  expect(screen.getByRole('heading', { name: '1 within 3 km' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: '1 place within 3 km' })).toBeVisible();
 });
 
-test('Back leaves the history of a hidden tab unchanged', async () => {
+test('Back in another tab returns to the Find tab with its history', async () => {
   await openDetails('Special Schools', '한빛학교');
   await openTab('Settings');
 

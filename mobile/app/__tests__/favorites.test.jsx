@@ -25,10 +25,17 @@ function listFavoriteNames() {
     .map((button) => button.props.accessibilityLabel.replace('Call ', ''));
 }
 
+test('a fresh install shows "No favourites yet"', async () => {
+  await renderApp();
+
+  await openTab('Favourites');
+
+  expect(screen.getByText('No favourites yet')).toBeVisible();
+});
+
 test('the empty state leads to Home', async () => {
   await renderApp();
   await openTab('Favourites');
-  expect(screen.getByText('No favourites yet')).toBeVisible();
 
   await pressControl('Find institutions');
 

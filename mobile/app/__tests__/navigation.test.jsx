@@ -1,5 +1,6 @@
 import { buildInstitution } from '@baeumgil/core/test';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createFakeServices } from '../../test/createFakeServices.js';
 import { renderApp, renderAppWithServices } from '../../test/renderApp.jsx';
@@ -11,6 +12,8 @@ import {
   openTab,
   pressControl,
 } from '../../test/userActions.js';
+
+afterEach(() => console.error.mockRestore?.());
 
 test('going back keeps the query', async () => {
   await renderApp({
@@ -62,8 +65,21 @@ test('a second tap on the tab returns to its root view', async () => {
   expect(getViewTitle()).toHaveTextContent('Baeumgil');
 });
 
+test('the tab bar gives its space to the content while the keyboard is open', async () => {
+  await renderApp();
+
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }),
+  );
+  const tabWithKeyboard = screen.queryByLabelText('Settings');
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide'));
+
+  expect(tabWithKeyboard).toBeNull();
+  expect(screen.getByLabelText('Settings')).toBeVisible();
+});
+
 test('a render error shows a message whose button returns to Home', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   const MapView = () => {
     throw new Error('MapView failed to render.');
   };
@@ -73,5 +89,4 @@ test('a render error shows a message whose button returns to Home', async () => 
   await pressControl('Back to Home');
 
   expect(getViewTitle()).toHaveTextContent('Baeumgil');
-  consoleError.mockRestore();
 });

@@ -27,6 +27,7 @@ function moveMap({ south, north }) {
   fireEvent(getMap(), 'viewportChange', {
     center: { lat: (south + north) / 2, lon: 126.978 },
     bounds: { west: 126.9, south, east: 127, north },
+    zoom: 12,
     isUserInteraction: true,
   });
 }
@@ -68,6 +69,30 @@ test('"Search this area" loads the pins around the map center', async () => {
   await pressControl('Search this area');
 
   expect(listMarkerLabels()).toEqual(['가람학교']);
+});
+
+test('a radius chosen after a pan applies around the map center', async () => {
+  await renderNearbySchools([FAR_SCHOOL, NEAR_SCHOOL]);
+  moveMap({ south: 37.58, north: 37.64 });
+
+  await pressControl('1 km radius', 'radio');
+
+  expect(listMarkerLabels()).toEqual(['가람학교']);
+});
+
+test('a district chosen in Search is where the map starts', async () => {
+  await renderApp({
+    institutions: [buildInstitution({ region: '26', district: '동래구', lat: 35.2, lon: 129.1 })],
+  });
+  await pressControl('Special Schools');
+  await pressControl('Filters: All regions');
+  await pressControl('Busan', 'radio');
+  await pressControl('동래구', 'radio');
+  await pressControl('Close');
+
+  await pressControl('Map');
+
+  expect(getMap().props.camera.center).toEqual({ lat: 35.2, lon: 129.1 });
 });
 
 test('the locate button returns to the pins around the user', async () => {

@@ -87,6 +87,15 @@ describe('in the Settings tab', () => {
     expect(screen.getByText(/^Your change could not be saved/)).toBeVisible();
   });
 
+  test('a license row expands to its text', async () => {
+    await pressControl('About Baeumgil');
+    await pressControl('Licences');
+
+    await pressControl('Pretendard');
+
+    expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeVisible();
+  });
+
   test('About credits the map data', async () => {
     await pressControl('About Baeumgil');
 

@@ -9,6 +9,7 @@ import {
   openTab,
   pressControl,
   starInstitutions,
+  toggleSetting,
 } from '../../test/userActions.js';
 
 const SCHOOLS = [
@@ -67,6 +68,25 @@ describe('a note', () => {
     await pressControl(controlName, role);
 
     expect(getControl('My note')).toHaveAccessibleName('My note, 1월 상담');
+  });
+
+  test('can be restored after another toast has appeared', async () => {
+    await pressControl('가람학교');
+    await pressControl('Saved', 'checkbox');
+    await pressControl('Copy Phone');
+
+    await pressControl('Undo');
+
+    expect(getControl('My note')).toHaveAccessibleName('My note, 1월 상담');
+  });
+
+  test('stays in its editor when the palette changes', async () => {
+    fireEvent.changeText(await openNoteEditor('가람학교'), '2월 상담');
+
+    await toggleSetting('Colour-blind mode');
+    await openTab('Favourites');
+
+    expect(screen.getByLabelText('Note on 가람학교')).toHaveProp('defaultValue', '2월 상담');
   });
 
   test('stays readable when the institution is no longer listed', async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET_SIZE } from '../../constants/layout.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useFocusOnChange } from '../../hooks/useFocusOnChange.js';
 import { useSearchIndex } from '../../hooks/useSearchIndex.js';
 import { AppText } from '../common/AppText.jsx';
 import { OptionGrid } from '../common/OptionGrid.jsx';
@@ -12,33 +12,33 @@ import { TextButton } from '../common/TextButton.jsx';
 import { WrappingRow } from '../common/WrappingRow.jsx';
 import { RegionGrid } from './RegionGrid.jsx';
 
-function DistrictGrid({ region, district, filteredKind, onSelect }) {
+function DistrictGrid({ region, district, kind, isOptional, onSelect }) {
   const { t } = useTranslation();
   const searchIndex = useSearchIndex();
   const districts = useMemo(
-    () => listDistricts(searchIndex, region, filteredKind),
-    [searchIndex, region, filteredKind],
+    () => listDistricts(searchIndex, region, kind),
+    [searchIndex, region, kind],
   );
   const options = districts.map((name) => ({ value: name, title: name }));
-  if (filteredKind) options.unshift({ value: null, title: t('area.wholeRegion') });
-  useAnnouncement(t('area.chooseDistrict'));
+  if (isOptional) options.unshift({ value: null, title: t('area.wholeRegion') });
   return (
     <OptionGrid options={options} selectedValue={district} columnCount={3} onSelect={onSelect} />
   );
 }
 
 /**
- * Picks a region and then one of its districts. As the filter of `filteredKind`, both steps offer
- * "all", and only districts with an institution of that kind are listed.
+ * Picks a region and then one of its districts. With `isOptional`, both steps offer "all".
+ * With `kind`, only districts with an institution of that kind are listed.
  */
-export function AreaPicker({ area: { region, district }, filteredKind, onChange }) {
+export function AreaPicker({ area: { region, district }, kind, isOptional, onChange }) {
   const { t } = useTranslation();
+  const headingRef = useFocusOnChange(region);
   const selectRegion = (code) => onChange({ region: code, district: null });
 
   return (
     <>
       <WrappingRow style={styles.header}>
-        <AppText role="heading" variant="headline">
+        <AppText ref={headingRef} accessible role="heading" variant="headline">
           {region ? t(`regions.${region}`) : t('area.region')}
         </AppText>
         {region && <TextButton title={t('area.changeRegion')} onPress={() => selectRegion(null)} />}
@@ -47,13 +47,14 @@ export function AreaPicker({ area: { region, district }, filteredKind, onChange 
         <DistrictGrid
           region={region}
           district={district}
-          filteredKind={filteredKind}
+          kind={kind}
+          isOptional={isOptional}
           onSelect={(name) => onChange({ region, district: name })}
         />
       ) : (
         <RegionGrid
           selectedRegion={null}
-          hasNationwideOption={Boolean(filteredKind)}
+          hasNationwideOption={isOptional}
           onSelect={selectRegion}
         />
       )}

@@ -20,6 +20,7 @@ export function Chip({ title, label = title, isSelected, ...touchableProps }) {
         {isSelected && <Icon name="checkmark" size={16} color="onPrimary" />}
         <AppText
           variant="subtitle"
+          numberOfLines={2}
           weight={isSelected ? 'semiBold' : 'regular'}
           color={isSelected ? 'onPrimary' : 'text'}
         >
@@ -32,7 +33,7 @@ export function Chip({ title, label = title, isSelected, ...touchableProps }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    touchTarget: { maxWidth: '100%', paddingVertical: 4 },
+    touchTarget: { maxWidth: 280, paddingVertical: 4 },
     chip: {
       minHeight: 40,
       flexDirection: 'row',

@@ -3,6 +3,8 @@ import { AppText } from './AppText.jsx';
 
 /** The main heading of a view or sheet; it receives the screen reader focus when that opens. */
 export function Heading(textProps) {
-  const { headingRef } = useFocusScope();
-  return <AppText ref={headingRef} accessible role="heading" variant="title" {...textProps} />;
+  const { setHeadingElement } = useFocusScope();
+  return (
+    <AppText ref={setHeadingElement} accessible role="heading" variant="title" {...textProps} />
+  );
 }

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '../../constants/layout.js';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography.js';
 import { useThemedStyles } from '../../context/AppearanceProvider.jsx';
 import { FocusScope } from '../../context/FocusScope.jsx';
 import { useIsViewVisible } from '../../context/ViewContext.js';
@@ -21,7 +22,7 @@ export function ModalSheet({ title, footer, onClose, children }) {
 
   const header = (
     <View style={styles.header}>
-      <Heading>{title}</Heading>
+      <Heading maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{title}</Heading>
       <IconButton icon="close" label={t('common.close')} onPress={onClose} />
     </View>
   );

@@ -25,7 +25,11 @@ export function OptionGrid({ options, selectedValue, columnCount, onSelect }) {
               onPress={() => onSelect(value)}
               style={[styles.option, isSelected && styles.selectedOption]}
             >
-              {isSelected && <Icon name="checkmark" size={16} color="onPrimary" />}
+              {isSelected && (
+                <View style={styles.checkmark}>
+                  <Icon name="checkmark" size={14} color="onPrimary" />
+                </View>
+              )}
               <AppText
                 variant="subtitle"
                 weight="semiBold"
@@ -48,14 +52,13 @@ const createStyles = (colors) =>
     cell: { padding: 4 },
     option: {
       flexGrow: 1,
-      flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 4,
       padding: 4,
       borderRadius: RADII.medium,
       backgroundColor: colors.surfaceMuted,
     },
+    checkmark: { position: 'absolute', top: 3, left: 6 },
     selectedOption: { backgroundColor: colors.primary },
     title: { textAlign: 'center' },
   });

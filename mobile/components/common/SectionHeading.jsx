@@ -2,9 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText.jsx';
 
-export function SectionHeading({ children }) {
+export function SectionHeading({ ref, children }) {
   return (
     <AppText
+      ref={ref}
+      accessible
       role="heading"
       variant="subtitle"
       weight="semiBold"

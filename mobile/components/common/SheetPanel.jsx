@@ -1,11 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  SlideInDown,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { RADII, SHADOWS, TRANSITION_DURATION_MS } from '../../constants/layout.js';
@@ -13,46 +9,43 @@ import { useAccessibilityPreferences } from '../../context/AccessibilityProvider
 import { useThemedStyles } from '../../context/AppearanceProvider.jsx';
 
 const DISMISS_DISTANCE = 60;
-const ENTERING_ANIMATION = SlideInDown.duration(TRANSITION_DURATION_MS);
 
 /** A panel that rises from the bottom. With `onClose`, dragging its `header` down closes it. */
 export function SheetPanel({ header, onClose, style, children }) {
   const styles = useThemedStyles(createStyles);
   const { isReduceMotionEnabled } = useAccessibilityPreferences();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const { height } = useWindowDimensions();
+  const offsetY = useSharedValue(isReduceMotionEnabled ? 0 : height);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+
+  useEffect(() => {
+    offsetY.set(withTiming(0, { duration: TRANSITION_DURATION_MS }));
+  }, [offsetY]);
 
   const dragGesture = Gesture.Pan()
     .enabled(Boolean(onClose))
     .activeOffsetY(8)
-    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onUpdate((event) => offsetY.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
       if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
-      else dragOffset.set(withTiming(0));
+      else offsetY.set(withTiming(0));
     });
 
   return (
-    <Animated.View
-      entering={isReduceMotionEnabled ? undefined : ENTERING_ANIMATION}
-      onAccessibilityEscape={onClose}
-      style={styles.container}
-    >
-      <Animated.View style={[styles.panel, style, dragStyle]}>
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false}>
-            <View style={[styles.dragBarSlot, onClose && styles.dragBar]} />
-            {header}
-          </View>
-        </GestureDetector>
-        {children}
-      </Animated.View>
+    <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, style, offsetStyle]}>
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={[styles.dragBarSlot, onClose && styles.dragBar]} />
+          {header}
+        </View>
+      </GestureDetector>
+      {children}
     </Animated.View>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    container: { flexShrink: 1 },
     panel: {
       flexShrink: 1,
       backgroundColor: colors.surface,

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useDatasetSync } from '../../hooks/useDatasetSync.js';
 import { FullScreenState } from './FullScreenState.jsx';
 
 export function DatasetUnavailableState() {
   const { t } = useTranslation();
   const { isSyncing, syncError, refreshDataset } = useDatasetSync();
+  useAnnouncement(t(isSyncing ? 'dataset.loading' : 'dataset.unavailableTitle'));
+
   return (
     <FullScreenState
       icon="cloud-offline"

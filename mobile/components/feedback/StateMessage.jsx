@@ -4,11 +4,14 @@ import { AppText } from '../common/AppText.jsx';
 import { Button } from '../common/Button.jsx';
 import { StateIllustration } from './StateIllustration.jsx';
 
-/** An empty or failed state: an illustration, what happened and one action (`Button` props). */
-export function StateMessage({ icon, badgeIcon, title, description, action }) {
+/**
+ * An empty or failed state: an illustration, what happened and one action (`Button` props).
+ * `isCompact` drops the illustration to keep the action in view.
+ */
+export function StateMessage({ icon, badgeIcon, title, description, action, isCompact }) {
   return (
     <View style={styles.container}>
-      <StateIllustration icon={icon} badgeIcon={badgeIcon} />
+      {!isCompact && <StateIllustration icon={icon} badgeIcon={badgeIcon} />}
       <View style={styles.text}>
         <AppText role="heading" variant="title" style={styles.centered}>
           {title}

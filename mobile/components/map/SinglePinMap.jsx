@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useAppStore } from '../../context/StoresContext.js';
-import { createMarker } from '../../helpers/nearbyResults.js';
+import { createMarker } from '../../helpers/markers.js';
 import { ThemedMap } from './ThemedMap.jsx';
 
 const NEIGHBORHOOD_ZOOM = 13.5;

@@ -1,13 +1,12 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { RADII } from '../../constants/layout.js';
+import { TABS } from '../../constants/tabs.js';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography.js';
 import { useThemedStyles } from '../../context/AppearanceProvider.jsx';
 import { AppText } from '../common/AppText.jsx';
 import { SelectableIcon } from '../common/SelectableIcon.jsx';
 import { Touchable } from '../common/Touchable.jsx';
-
-const TAB_ICONS = { find: 'search', favorites: 'star', settings: 'settings' };
 
 // VoiceOver has no trait for the "tab" role and would announce the item as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -23,7 +22,7 @@ export function TabBarItem({ tabName, title, isSelected, onPress }) {
       onPress={onPress}
       style={styles.item}
     >
-      <SelectableIcon name={TAB_ICONS[tabName]} isSelected={isSelected} color={color} />
+      <SelectableIcon name={TABS[tabName].icon} isSelected={isSelected} color={color} />
       <AppText
         variant="caption"
         weight={isSelected ? 'bold' : 'regular'}
@@ -40,6 +39,6 @@ export function TabBarItem({ tabName, title, isSelected, onPress }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     item: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: 6 },
-    dot: { width: 5, height: 5, borderRadius: RADII.pill },
-    selectedDot: { backgroundColor: colors.primary },
+    dot: { width: 5, height: 5 },
+    selectedDot: { borderRadius: RADII.pill, backgroundColor: colors.primary },
   });

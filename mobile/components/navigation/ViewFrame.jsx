@@ -41,6 +41,7 @@ export function ViewFrame({ index, children }) {
     .enabled(Platform.OS === 'ios' && !isRootView)
     .hitSlop({ left: 0, width: EDGE_WIDTH })
     .activeOffsetX(10)
+    .failOffsetY([-20, 20])
     .onUpdate((event) => swipeOffset.set(Math.max(0, event.translationX)))
     .onEnd((event, isCompleted) => {
       const isPastThreshold =

@@ -6,7 +6,7 @@ import { useViewNavigation } from '../../hooks/useViewNavigation.js';
 import { Banner } from '../feedback/Banner.jsx';
 
 /** Says why Nearby has no exact position, and offers the fix. */
-export function LocationBanner({ style }) {
+export function LocationBanner({ isFloating }) {
   const { t } = useTranslation();
   const { linkingService } = useServices();
   const { openTab } = useViewNavigation();
@@ -39,5 +39,5 @@ export function LocationBanner({ style }) {
   };
   const banner = bannersByStatus[status];
 
-  return banner ? <Banner icon="location-outline" style={style} {...banner} /> : null;
+  return banner ? <Banner icon="location-outline" isFloating={isFloating} {...banner} /> : null;
 }

@@ -1,9 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { SHADOWS } from '../../constants/layout.js';
-import { createMarker, getMarkerId, groupPins } from '../../helpers/nearbyResults.js';
+import { createMarker, getMarkerId, groupPins } from '../../helpers/markers.js';
 import { useNearbyCamera } from '../../hooks/useNearbyCamera.js';
 import { IconButton } from '../common/IconButton.jsx';
 import { Touchable } from '../common/Touchable.jsx';
@@ -20,9 +18,17 @@ import { RadiusControl } from './RadiusControl.jsx';
 export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLoadError }) {
   const { t } = useTranslation();
   const { area, position, selectCenter, selectRadius, centerOnUser } = nearbyArea;
-  const { camera, padding, viewport, recordViewport, panTo } = useNearbyCamera(area);
   const [selectedMarkerId, setSelectedMarkerId] = useState(null);
   const clearSelection = () => setSelectedMarkerId(null);
+  const selectedInstitutions = results.located.filter(
+    (institution) => getMarkerId(institution) === selectedMarkerId,
+  );
+  const hasSelection = selectedInstitutions.length > 0;
+  const { camera, padding, viewport, hasUserMoved, recordViewport, panTo } = useNearbyCamera({
+    area,
+    farthestResult: results.located.at(-1),
+    hasFullPanel: hasSelection || results.isRadiusEmpty,
+  });
 
   const bounds = viewport?.bounds;
   const { pinGroups, isTruncated } = useMemo(
@@ -30,9 +36,6 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
     [results, bounds],
   );
   const markers = useMemo(() => pinGroups.map(createMarker), [pinGroups]);
-  const selectedInstitutions = results.located.filter(
-    (institution) => getMarkerId(institution) === selectedMarkerId,
-  );
 
   /** Centers the marker, which its sheet could otherwise cover. */
   function selectMarker(markerId) {
@@ -41,22 +44,26 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
     if (marker) panTo(marker);
   }
 
-  const panel =
-    selectedInstitutions.length > 0 ? (
-      <MarkerPanel
-        key={selectedMarkerId}
-        institutions={selectedInstitutions}
-        onClose={clearSelection}
-      />
-    ) : (
-      <OverviewPanel
-        kind={kind}
-        radiusKm={area.radiusKm}
-        results={results}
-        isTruncated={isTruncated}
-        onShowList={onShowList}
-      />
-    );
+  function selectRadiusAtViewport(radiusKm) {
+    if (hasUserMoved) selectCenter(viewport.center);
+    selectRadius(radiusKm);
+  }
+
+  const panel = hasSelection ? (
+    <MarkerPanel
+      key={selectedMarkerId}
+      institutions={selectedInstitutions}
+      onClose={clearSelection}
+    />
+  ) : (
+    <OverviewPanel
+      kind={kind}
+      radiusKm={area.radiusKm}
+      results={results}
+      isTruncated={isTruncated}
+      onShowList={onShowList}
+    />
+  );
   const locateButton = position && (
     <IconButton
       icon="locate"
@@ -90,10 +97,10 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
             onPress={onShowList}
           />
         </MapTitleBar>
-        <RadiusControl selectedRadiusKm={area.radiusKm} onSelect={selectRadius} />
+        <RadiusControl selectedRadiusKm={area.radiusKm} onSelect={selectRadiusAtViewport} />
         <ActiveFilters filters={filters} />
-        <LocationBanner style={styles.banner} />
-        {viewport?.isUserInteraction && (
+        {!hasSelection && <LocationBanner isFloating />}
+        {hasUserMoved && !hasSelection && (
           <Touchable label={t('nearby.searchArea')} onPress={() => selectCenter(viewport.center)}>
             <FloatingPill icon="refresh" color="secondary" text={t('nearby.searchArea')} />
           </Touchable>
@@ -102,7 +109,3 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { alignSelf: 'stretch', boxShadow: SHADOWS.floating },
-});

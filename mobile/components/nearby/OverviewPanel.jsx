@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MAX_PIN_COUNT } from '../../helpers/nearbyResults.js';
+import { MAX_PIN_COUNT } from '../../helpers/markers.js';
 import { Chevron } from '../common/Chevron.jsx';
 import { Icon } from '../common/Icon.jsx';
 import { ListRow } from '../common/ListRow.jsx';

@@ -49,7 +49,7 @@ export function FilterSheet({ kind, filters, resultCount, onChange, onClose }) {
           </WrappingRow>
         </>
       )}
-      <AreaPicker area={filters} filteredKind={kind} onChange={onChange} />
+      <AreaPicker area={filters} kind={kind} isOptional onChange={onChange} />
     </ModalSheet>
   );
 }

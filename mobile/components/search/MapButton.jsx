@@ -23,7 +23,6 @@ export function MapButton({ onPress }) {
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
-    zIndex: 1,
     bottom: TAB_BAR_OVERLAP + 16,
     alignSelf: 'center',
     minHeight: 48,

@@ -28,17 +28,17 @@ export function ResultList({
   const { t } = useTranslation();
   const { sections, totalCount, hiddenUnconfirmedCount } = results;
   const listRef = useRef(null);
-  const [paging, setPaging] = useState(null);
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
   // Including the unconfirmed schools extends the list, so it keeps the pages and scroll offset.
   const { shouldIncludeUnconfirmedSchools, ...narrowingFilters } = filters;
   const searchKey = JSON.stringify([query, narrowingFilters]);
-  const rowCount = paging?.searchKey === searchKey ? paging.rowCount : PAGE_SIZE;
   const hasNextPage = rowCount < totalCount;
   const isFiltered = query !== '' || hasActiveFilter(filters);
-  const showNextPage = () => setPaging({ searchKey, rowCount: rowCount + PAGE_SIZE });
+  const showNextPage = () => setRowCount(rowCount + PAGE_SIZE);
 
   useEffect(() => {
+    setRowCount(PAGE_SIZE);
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);
 

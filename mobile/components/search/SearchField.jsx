@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SCREEN_MARGIN, SHADOWS } from '../../constants/layout.js';
-import { FONT_FAMILIES, MAX_BAR_FONT_SCALE, TEXT_VARIANTS } from '../../constants/typography.js';
-import { useTheme, useThemedStyles } from '../../context/AppearanceProvider.jsx';
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography.js';
+import { useThemedStyles } from '../../context/AppearanceProvider.jsx';
 import { useDebouncedCallback } from '../../hooks/useDebouncedCallback.js';
+import { AppTextInput } from '../common/AppTextInput.jsx';
 import { Icon } from '../common/Icon.jsx';
 import { IconButton } from '../common/IconButton.jsx';
 
@@ -14,15 +15,14 @@ const DEBOUNCE_DELAY_MS = 300;
 /** Reports the trimmed text after a pause in typing. `onQueryChange` must have a stable identity. */
 export function SearchField({ initialQuery, placeholder, onQueryChange }) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
   const styles = useThemedStyles(createStyles);
   const inputRef = useRef(null);
-  const [hasText, setHasText] = useState(initialQuery !== '');
+  const [text, setText] = useState(initialQuery);
   const reportQuery = useDebouncedCallback(onQueryChange, DEBOUNCE_DELAY_MS);
 
-  function updateText(text) {
-    setHasText(text !== '');
-    reportQuery(text.trim());
+  function updateText(newText) {
+    setText(newText);
+    reportQuery(newText.trim());
   }
 
   function clearText() {
@@ -34,24 +34,21 @@ export function SearchField({ initialQuery, placeholder, onQueryChange }) {
   return (
     <View style={styles.field}>
       <Icon name="search" size={20} />
-      {/* Uncontrolled: a `value` or `maxLength` prop can break Hangul composition on iOS. */}
-      <TextInput
+      <AppTextInput
         ref={inputRef}
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        placeholderTextColor={colors.textSecondary}
-        defaultValue={initialQuery}
+        text={text}
         onChangeText={updateText}
         onSubmitEditing={reportQuery.flush}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.input}
       />
-      {hasText && (
+      {text !== '' && (
         <IconButton
           icon="close-circle"
           color="outline"
@@ -77,13 +74,5 @@ const createStyles = (colors) =>
       backgroundColor: colors.surface,
       boxShadow: SHADOWS.card,
     },
-    input: {
-      flex: 1,
-      minWidth: 0,
-      minHeight: 48,
-      paddingHorizontal: 8,
-      color: colors.text,
-      fontFamily: FONT_FAMILIES.regular,
-      fontSize: TEXT_VARIANTS.body.fontSize,
-    },
+    input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: 8 },
   });
