@@ -91,6 +91,12 @@ describe('area matcher', () => {
     ['class', '강릉교동초', ['교동초등학교']],
     ['center', '마포구특수교육지원센터', ['서울서부특수교육지원센터']],
     ['center', '마포', ['서울서부특수교육지원센터']],
+    ['school', '부산 특수학교', ['부산맹학교']],
+    ['school', '부산특수학교', ['부산맹학교']],
+    ['class', '노원구 특수학급', ['다솜중학교(분교)']],
+    ['class', '가람초 특수반', ['가람초등학교']],
+    ['center', '마포구 교육청', ['서울서부특수교육지원센터']],
+    ['class', '전라북도', ['전주교육대학교전주부설초등학교']],
   ]) {
     it(`finds ${expectedNames.join(', ')} for "${query}"`, () => {
       assert.deepEqual(findNamesByMatcher(kind, query), { area: expectedNames });
@@ -123,6 +129,20 @@ describe('area matcher', () => {
 
   it('does not match 남양주시 for "양주"', () => {
     assert.deepEqual(findNamesByMatcher('school', '양주'), { area: ['한빛맹학교'] });
+  });
+
+  it('prefers an area with a kind word to a similar name', () => {
+    const schools = [buildInstitution({ name: '가온대학교부설특수학교' }), ...SEARCH_FIXTURE];
+
+    assert.deepEqual(findNamesByMatcher('school', '부산특수학교', schools), {
+      area: ['부산맹학교'],
+    });
+  });
+
+  it('accepts 국립 before the name of a national school', () => {
+    const schools = [buildInstitution({ ownership: 'national' })];
+
+    assert.deepEqual(findNamesByMatcher('school', '국립한빛학교', schools), { area: ['한빛학교'] });
   });
 
   it('requires every word', () => {

@@ -11,6 +11,9 @@ const MIN_SIMILAR_QUERY_LENGTH = 4;
 /** 해운대구, 강릉시 and 강릉. */
 const AREA_NAME_LENGTHS = [4, 3, 2];
 
+/** The offset before a kind word that is typed without its space: 부산특수학교. */
+const KIND_SUFFIX_PATTERN = /(?=특수(?:학교|학급|반)$)/;
+
 /** The name contains the query, which may be abbreviated. */
 export function matchSubstring({ names }, words) {
   return findRowsMatching(names, buildAbbreviationPattern(words.join('')));
@@ -28,8 +31,9 @@ function createWordPredicate({ names, areas }, word, buildNamePattern) {
   return (row) => nameExpression.test(names.keys[row]) || areaExpression.test(areas.keys[row]);
 }
 
-/** Each word is in the name, the address, the region's name or a served district. */
-export function matchArea(keyTables, words) {
+/** Each word is in the name, address, region name or a served district, or names the kind. */
+export function matchArea(keyTables, queryWords) {
+  const words = queryWords.flatMap((word) => word.split(KIND_SUFFIX_PATTERN));
   const leadingWords = words.slice(0, -1);
   // The names that contain a single word are already matches of `matchSubstring`.
   const nameRows = leadingWords.length > 0 ? matchSubstring(keyTables, [words[0]]) : [];

@@ -6,6 +6,16 @@ const REGION_WORDS = new Map(
   REGIONS.map(({ code, name, shortName }) => [code, `${name} ${shortName}${name.slice(-1)}`]),
 );
 
+/** Former region names that REGION_WORDS does not produce. */
+const FORMER_REGION_NAMES = { 52: '전라북도' };
+
+/** Words that users add to an area although few names contain them, as in 노원구 특수학급. */
+const KIND_WORDS = {
+  school: '특수학교',
+  class: '특수학급 특수반',
+  center: '특수교육센터 교육청 교육지원청',
+};
+
 /**
  * Creates an index over `institutions`, which must be sorted by name and never mutated.
  * Takes constant time: each part of the index is built on first use.
@@ -41,8 +51,16 @@ export function listInstitutions(searchIndex, kind) {
   );
 }
 
-function getAreaText({ region, address, servedDistricts }) {
-  return `${REGION_WORDS.get(region)} ${address} ${servedDistricts?.join(' ') ?? ''}`;
+function getAreaText({ kind, region, address, servedDistricts, ownership }) {
+  return [
+    REGION_WORDS.get(region),
+    FORMER_REGION_NAMES[region],
+    address,
+    servedDistricts?.join(' '),
+    KIND_WORDS[kind],
+    // 서울농학교 calls itself 국립서울농학교.
+    ownership === 'national' ? '국립' : '',
+  ].join(' ');
 }
 
 /** Returns the `names` and `areas` key tables, whose rows are those of `listInstitutions`. */
