@@ -1,10 +1,8 @@
-import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { institutionSchema } from '@baeumgil/core';
 import partition from 'lodash/partition.js';
 
-import { OperatorError } from '../OperatorError.js';
 import { sortInstitutions } from '../sortInstitutions.js';
 import { applyCorrections } from './corrections/applyCorrections.js';
 import { readCorrections } from './corrections/readCorrections.js';
@@ -12,6 +10,7 @@ import { createCandidates, isListed } from './createCandidates.js';
 import { createContactResolver } from './createContactResolver.js';
 import { createCoordinateResolver } from './createCoordinateResolver.js';
 import { createLocationIndex } from './createLocationIndex.js';
+import { listInputFiles } from './files/listInputFiles.js';
 import { readOfficialSources } from './files/readOfficialSources.js';
 import { joinClassCounts } from './joinClassCounts.js';
 import { joinDisabilityAreas } from './joinDisabilityAreas.js';
@@ -19,20 +18,8 @@ import { createReport } from './report/createReport.js';
 import { createServedDistrictResolver, reportCoverageGaps } from './servedDistricts.js';
 
 const CORRECTIONS_FILE_NAME = /^corrections\.(csv|xlsx)$/i;
-/** Hidden files, Excel's lock files and Windows Explorer's metadata. */
-const SYSTEM_FILE_NAME = /^(\.|~\$|thumbs\.db$|desktop\.ini$)/i;
 
 const builtInstitutionSchema = institutionSchema.omit({ updatedAt: true });
-
-async function listInputFiles(directory) {
-  const entries = await readdir(directory, { withFileTypes: true }).catch((error) => {
-    throw new OperatorError(`Cannot read directory ${directory}: ${error.code}`, { cause: error });
-  });
-  return entries
-    .filter((entry) => !entry.isDirectory() && !SYSTEM_FILE_NAME.test(entry.name))
-    .map((entry) => path.join(directory, entry.name))
-    .sort();
-}
 
 function reportMissingStatistics(candidates, report) {
   for (const candidate of candidates) {

@@ -45,7 +45,13 @@ describe('source errors', () => {
   }
 
   it("ignores the operating system's and Excel's own files", async () => {
-    const files = { '.DS_Store': 'x', 'Thumbs.db': 'x', '~$centers.xlsx': 'x' };
+    const files = {
+      '.DS_Store': 'x',
+      'Thumbs.db': 'x',
+      '~$centers.xlsx': 'x',
+      'Icon\r': '',
+      'centers.csv:Zone.Identifier': 'x',
+    };
 
     const { problems } = await buildFixture({ files });
 
