@@ -24,6 +24,10 @@ function setValues(candidate, correction) {
     ...(values.kind === 'school' && { category: SPECIAL_SCHOOL_CATEGORY }),
     ...values,
   };
+  // The source's coordinates are those of the source's address.
+  if (correctedCandidate.buildingKey !== candidate.buildingKey) {
+    correctedCandidate.sourcePoint = null;
+  }
 
   const { kind, category } = correctedCandidate;
   if (!CATEGORIES_BY_KIND[kind].includes(category)) {
@@ -45,6 +49,12 @@ function findListedNamesake(candidates, { name, kind, region, district }) {
   return filter(candidates, { name, kind, region, district }).find(isListed);
 }
 
+/** True if `correction` holds the coordinates of an address that `candidate` has since left. */
+function hasOutdatedCoordinates({ values, reportedAddress }, candidate) {
+  if (!values.lat || values.address || !reportedAddress) return false;
+  return reportedAddress.buildingKey !== candidate.buildingKey;
+}
+
 /**
  * Returns the candidates after `corrections`. A correction that newer official files have made
  * obsolete is reported and does not fail the build.
@@ -54,6 +64,7 @@ export function applyCorrections(candidates, corrections, report) {
 
   for (const correction of sortBy(corrections, ({ action }) => ACTION_ORDER.indexOf(action))) {
     const { action, targetId } = correction;
+    const target = candidatesById.get(targetId);
     if (action === 'add') {
       const candidate = createAddedCandidate(correction);
       const duplicate =
@@ -63,12 +74,14 @@ export function applyCorrections(candidates, corrections, report) {
       } else {
         candidatesById.set(candidate.id, candidate);
       }
-    } else if (!candidatesById.has(targetId)) {
+    } else if (!target) {
       report.add('unused-correction', correction, `id ${targetId} does not exist`);
-    } else if (action === 'set') {
-      candidatesById.set(targetId, setValues(candidatesById.get(targetId), correction));
-    } else {
+    } else if (action === 'exclude') {
       candidatesById.delete(targetId);
+    } else if (hasOutdatedCoordinates(correction, target)) {
+      report.add('unused-correction', correction, `id ${targetId} moved to ${target.address}`);
+    } else {
+      candidatesById.set(targetId, setValues(target, correction));
     }
   }
   return [...candidatesById.values()];

@@ -83,7 +83,7 @@ export const CORRECTION_FIELDS = {
 
 export const CORRECTION_COLUMNS = ['action', 'id', ...Object.keys(CORRECTION_FIELDS), 'note'];
 
-/** These describe a problem in the report; corrections.csv may keep them and they are not read. */
+/** These describe a problem in the report; corrections.csv may keep them, and they set no field. */
 export const REPORT_COLUMNS = [
   'problem',
   'description',

@@ -1,5 +1,6 @@
 import { OperatorError } from '../../OperatorError.js';
 import { readRecords } from '../files/readRecords.js';
+import { parseAddress } from '../values/parseAddress.js';
 import { toComparisonKey } from '../values/parseCells.js';
 import { CORRECTION_COLUMNS, CORRECTION_FIELDS, REPORT_COLUMNS } from './correctionColumns.js';
 
@@ -14,7 +15,9 @@ const REQUIRED_COLUMNS_BY_ACTION = new Map([
 const CORRECTIONS_SOURCE = {
   title: 'corrections (action, id, ...)',
   columns: { action: ['action'] },
-  optionalColumns: Object.fromEntries(CORRECTION_COLUMNS.map((column) => [column, [column]])),
+  optionalColumns: Object.fromEntries(
+    [...CORRECTION_COLUMNS, 'location'].map((column) => [column, [column]]),
+  ),
   // A row typed in an editor stops after its last value.
   isShortRowAllowed: true,
 };
@@ -75,13 +78,14 @@ function parseCorrection(record) {
   if (typeof values.lat !== typeof values.lon) {
     throw createCorrectionError(record, 'lat and lon must be set together');
   }
-  const { id, fileName, lineNumber } = record;
-  return { action, targetId: id, values, fileName, lineNumber };
+  const { id, location, fileName, lineNumber } = record;
+  const reportedAddress = parseAddress(location);
+  return { action, targetId: id, values, reportedAddress, fileName, lineNumber };
 }
 
 /**
- * Returns the rows of the operator's corrections as `{action, targetId, values, fileName,
- * lineNumber}`. Unlike an official file, it fails the build on any invalid row.
+ * Returns the rows of the operator's corrections as `{action, targetId, values, reportedAddress,
+ * fileName, lineNumber}`. Unlike an official file, it fails the build on any invalid row.
  */
 export async function readCorrections(filePath) {
   const tables = await readRecords(filePath, [CORRECTIONS_SOURCE]);

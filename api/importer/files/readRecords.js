@@ -13,6 +13,11 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const isBlankCell = (cell) => toCellText(cell) === '';
 
+/** A table that is pasted below another brings its header row along. */
+function isRepeatedHeader(cells, headers) {
+  return headers.every((text, index) => toCellText(cells[index]) === text);
+}
+
 function findValueDefect(value) {
   if (value.length > MAX_VALUE_LENGTH) return `a value exceeds ${MAX_VALUE_LENGTH} characters`;
   return value.includes(REPLACEMENT_CHARACTER) ? 'a value has undecodable bytes' : null;
@@ -24,7 +29,9 @@ function parseYear(fileName) {
 }
 
 function createRecords(table, header, fileName) {
-  const rows = table.slice(header.rowIndex + 1).filter(({ cells }) => !cells.every(isBlankCell));
+  const rows = table
+    .slice(header.rowIndex + 1)
+    .filter(({ cells }) => !cells.every(isBlankCell) && !isRepeatedHeader(cells, header.headers));
   const namedColumnCount = header.headers.findLastIndex((text) => text !== '') + 1;
   // Some exports end every row, but not the header, with a delimiter.
   const usualCellCount = findMostFrequent(rows.map(({ cells }) => cells.length));

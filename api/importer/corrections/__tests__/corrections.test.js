@@ -47,6 +47,34 @@ describe('a set correction', () => {
     assert.ok(!problemTypes.includes('invalid-phone'));
   });
 
+  for (const [description, address, expectedLat] of [
+    ['drops the coordinates for an address of another building', '서울 종로구 새빛로 1', null],
+    [
+      'keeps the coordinates for an address of the same building',
+      '서울 종로구 배움로 12, 2층',
+      37.57,
+    ],
+  ]) {
+    it(description, async () => {
+      const { findByName } = await buildWithCorrections({ action: 'set', id: 's-S1', address });
+
+      assert.equal(findByName('한빛학교').lat, expectedLat);
+    });
+  }
+
+  for (const [description, location, expectedLat] of [
+    ['applies coordinates entered for the current address', '서울특별시 종로구 배움로 12', 37.6],
+    ['ignores coordinates entered for a former address', '서울특별시 종로구 옛길 1', 37.57],
+  ]) {
+    it(description, async () => {
+      const correction = { location, action: 'set', id: 's-S1', lat: '37.6', lon: '127' };
+
+      const { findByName } = await buildWithCorrections(correction);
+
+      assert.equal(findByName('한빛학교').lat, expectedLat);
+    });
+  }
+
   it('lists a school that had no class count', async () => {
     const { findByName } = await buildFixture({
       schools: [buildSchoolRow()],
@@ -84,6 +112,17 @@ describe('an exclude correction', () => {
     const { findByName } = await buildFixture({
       schools: [buildSpecialSchoolRow()],
       files: { 'corrections.csv': 'action,id,lat,lon\nexclude,s-S1' },
+    });
+
+    assert.equal(findByName('한빛학교'), undefined);
+  });
+});
+
+describe('pasted correction rows', () => {
+  it('may repeat the header row', async () => {
+    const { findByName } = await buildFixture({
+      schools: [buildSpecialSchoolRow()],
+      files: { 'corrections.csv': 'action,id\nset,s-S1\n\uFEFFaction,id\nexclude,s-S1' },
     });
 
     assert.equal(findByName('한빛학교'), undefined);
