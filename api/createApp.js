@@ -45,6 +45,8 @@ function createRateLimiter(limit) {
     limit,
     standardHeaders: 'draft-7',
     legacyHeaders: false,
+    // This check prints the client address when a proxy forwards it with a port.
+    validate: { ip: false },
     skip: (request) => request.path === '/health',
     handler: (_request, _response, next) =>
       next(new HttpError(429, 'rate_limited', `The limit is ${limit} requests per minute.`)),

@@ -57,6 +57,15 @@ test('a start on a port in use fails with one line', async (testCase) => {
   });
 });
 
+test('logs hold no client address that a proxy forwards with a port', async (testCase) => {
+  const { spawnServer } = await setUpTestContext(testCase);
+  const server = await spawnServer();
+
+  await server.get('/data/version').set('X-Forwarded-For', '203.0.113.7:5123');
+
+  assert.equal((await server.stop()).stderr, '');
+});
+
 test('logs hold no query, token or client address', async (testCase) => {
   const { database, pool, spawnServer } = await setUpTestContext(testCase);
   await publishDataset(pool, [buildInstitution()]);
