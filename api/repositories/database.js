@@ -37,6 +37,10 @@ async function migrateDatabase(pool) {
       advisoryLockMode: 'wait',
       log: noop,
     });
+  } catch (error) {
+    // node-pg-migrate appends the stack of the cause to its message.
+    const [reason] = error.message.split('\n');
+    throw new OperatorError(`Cannot migrate the database (${reason}).`, { cause: error });
   } finally {
     client.release();
   }
