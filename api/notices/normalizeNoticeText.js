@@ -15,6 +15,8 @@ function normalizeField(fieldName, rawText, maxLength) {
   if (/(?![\n\t])\p{Control}/u.test(text)) {
     throw new OperatorError(`The ${fieldName} contains a control character.`);
   }
+  // Node decodes an argument from a CP949 terminal or script to replacement characters.
+  if (text.includes('\uFFFD')) throw new OperatorError(`The ${fieldName} is not UTF-8 text.`);
   return text;
 }
 

@@ -22,6 +22,7 @@ for (const [overrides, message] of [
   [{ body: '\n' }, 'The body is empty.'],
   [{ title: '첫째\n둘째' }, 'The title must be a single line.'],
   [{ body: '본\0문' }, 'The body contains a control character.'],
+  [{ title: '\uFFFDȳ\uFFFD' }, 'The title is not UTF-8 text.'],
 ]) {
   test(`rejects with "${message}"`, () => {
     const draft = { title: '안내', body: '본문', ...overrides };
