@@ -6,7 +6,8 @@ import { OperatorError } from '../OperatorError.js';
 import { formatInstitution } from './formatInstitution.js';
 import { withOperatorDatabase } from './withOperatorDatabase.js';
 
-async function runList(query = '') {
+async function runList(queryWords) {
+  const query = queryWords.join(' ');
   if (query.length > MAX_QUERY_LENGTH) {
     throw new OperatorError(`The query must have at most ${MAX_QUERY_LENGTH} characters.`);
   }
@@ -23,7 +24,7 @@ export function createCenterCommand() {
   command
     .command('list')
     .description('list the published centers with their ids')
-    .argument('[query]', 'part of a name, region or district')
+    .argument('[query...]', 'parts of a name, region or district')
     .action(runList);
   return command;
 }

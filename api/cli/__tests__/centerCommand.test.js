@@ -23,6 +23,15 @@ test('list prints the matching centers with their regions', async (testCase) => 
   ]);
 });
 
+test('list accepts a query of several words', async (testCase) => {
+  const { pool, runOperator } = await setUpTestContext(testCase);
+  await publishDataset(pool, [buildCenter()]);
+
+  const { stdout } = await runOperator('center', 'list', '서울', '중부');
+
+  assert.equal(stdout, 'e-0001  중부특수교육지원센터 (서울 종로구)\n');
+});
+
 test('list says what to do before the first publication', async (testCase) => {
   const { runOperator } = await setUpTestContext(testCase);
 
