@@ -18,6 +18,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 const ENCODINGS = ['UTF-8', 'EUC-KR', 'UTF-16LE', 'UTF-16BE'];
 /** Analysing whole files would take as long as the rest of the build. */
 const ENCODING_SAMPLE_BYTES = 32 * 1024;
+const MAX_ASCII_BYTE = 0x7f;
 const DELIMITERS = [',', '\t', ';', '|'];
 /** Long enough for the rows to outweigh the punctuation of a title. */
 const DELIMITER_SAMPLE_LENGTH = 10_000;
@@ -28,8 +29,11 @@ const schoolInfoJsonSchema = z.object({
 });
 
 function decodeText(bytes) {
+  // ASCII is the same in UTF-8 and CP949, so the sample surrounds the first other byte.
+  const firstNonAsciiOffset = bytes.findIndex((byte) => byte > MAX_ASCII_BYTE);
+  const sampleOffset = Math.max(firstNonAsciiOffset - ENCODING_SAMPLE_BYTES / 2, 0);
   const encoding = chardet
-    .analyse(bytes.subarray(0, ENCODING_SAMPLE_BYTES))
+    .analyse(bytes.subarray(sampleOffset, sampleOffset + ENCODING_SAMPLE_BYTES))
     .find(({ name }) => ENCODINGS.includes(name));
   if (!encoding) throw new Error('expected xlsx, or text in UTF-8 or CP949');
   return iconv.decode(bytes, encoding.name);

@@ -99,6 +99,17 @@ describe('a set correction', () => {
 
     assert.equal(findByName('똠방학교').id, 's-S1');
   });
+
+  it('is read from a CP949 file whose first 50 KB are ASCII', async () => {
+    const text = `action,id,name\n${'set,s-S1,\n'.repeat(5000)}set,s-S1,새빛학교\n`;
+
+    const { findByName } = await buildFixture({
+      schools: [buildSpecialSchoolRow()],
+      files: { 'corrections.csv': iconv.encode(text, 'cp949') },
+    });
+
+    assert.equal(findByName('새빛학교').id, 's-S1');
+  });
 });
 
 describe('an exclude correction', () => {
