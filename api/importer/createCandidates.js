@@ -1,6 +1,7 @@
 // A candidate is an open school, kindergarten or centre, whether or not it ends up listed. It has
 // the fields of an institution, except that `phone`, `fax` and `homepage` are still source text
-// and `sourcePoint` is unverified. `lat`, `lon` and `servedDistricts` exist only when corrected.
+// and `sourcePoint` is unverified. `lat`, `lon` and `servedDistricts` exist only when corrected;
+// `correctedFields` names the fields that corrections have set.
 
 import { SPECIAL_SCHOOL_CATEGORY } from '@baeumgil/core';
 

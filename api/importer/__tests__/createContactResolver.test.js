@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { buildKindergartenRow, buildSchoolRow } from '../test/rowBuilders.js';
+import {
+  buildKindergartenRow,
+  buildSchoolRow,
+  buildSpecialSchoolRow,
+} from '../test/rowBuilders.js';
 import { buildFixture } from '../test/sourceFixture.js';
 
 describe('contacts', () => {
@@ -29,9 +33,27 @@ describe('contacts', () => {
     assert.equal(findByName('새싹유치원').phone, '032-555-0103');
   });
 
+  it("keeps another region's area code when a second number of the district has it", async () => {
+    const { findByName } = await buildFixture({
+      kindergartens: [buildKindergartenRow({ 전화번호: '031-555-0103', 팩스번호: '031-555-0104' })],
+    });
+
+    assert.equal(findByName('새싹유치원').phone, '031-555-0103');
+  });
+
+  it("keeps another region's area code in a corrected number", async () => {
+    const { findByName } = await buildFixture({
+      schools: [buildSpecialSchoolRow()],
+      corrections: [{ action: 'set', id: 's-S1', phone: '062-555-0103' }],
+    });
+
+    assert.equal(findByName('한빛학교').phone, '062-555-0103');
+  });
+
   for (const [field, column, text] of [
     ['phone', '전화번호', '031-'],
     ['phone', '전화번호', '없음'],
+    ['phone', '전화번호', '062-555-0103'],
     ['fax', '팩스번호', '8.64E+12'],
     ['homepage', '홈페이지', 'http://'],
   ]) {

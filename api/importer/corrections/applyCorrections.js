@@ -1,6 +1,7 @@
 import { CENTER_CATEGORIES, SCHOOL_LEVELS, SPECIAL_SCHOOL_CATEGORY } from '@baeumgil/core';
 import filter from 'lodash/filter.js';
 import sortBy from 'lodash/sortBy.js';
+import union from 'lodash/union.js';
 
 import { isListed } from '../createCandidates.js';
 import { createNameId } from '../institutionIds.js';
@@ -23,6 +24,7 @@ function setValues(candidate, correction) {
     ...(values.address && parseAddress(values.address)),
     ...(values.kind === 'school' && { category: SPECIAL_SCHOOL_CATEGORY }),
     ...values,
+    correctedFields: union(candidate.correctedFields, Object.keys(values)),
   };
   // The source's coordinates are those of the source's address.
   if (correctedCandidate.buildingKey !== candidate.buildingKey) {
