@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { buildNotice } from '@baeumgil/core/test';
+import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
 
 import { withWriteTransaction } from '../../repositories/database.js';
@@ -110,7 +111,7 @@ test('alternating between two instances yields concurrent notices once each', as
   const receivedTitles = [];
   let cursor;
 
-  const publications = Promise.all(titles.map((title) => publishTitles(pool, title)));
+  const publications = Promise.all(chunk(titles, 10).map((batch) => publishTitles(pool, ...batch)));
   for (let pollIndex = 0; receivedTitles.length < titles.length; pollIndex += 1) {
     const page = await servers[pollIndex % 2].readFeed({ cursor, timeoutSeconds: 25 });
     assert.notEqual(page.notices.length, 0);
