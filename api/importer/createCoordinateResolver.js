@@ -14,17 +14,23 @@ const formatPoint = ({ lat, lon }) => `${lat}, ${lon}`;
  * first plausible of the location file's point, its own and that of a school at the same address.
  */
 export function createCoordinateResolver(candidates, locationIndex, report) {
-  const isPlausible = createPlausibilityCheck(candidates);
+  const { isPlausible, isWithinDistrictRadius } = createPlausibilityCheck(candidates);
   const schoolsByBuilding = groupBy(
     candidates.filter(({ kind, buildingKey }) => kind !== 'center' && buildingKey),
     'buildingKey',
   );
 
-  function findOwnPoint(candidate) {
-    const { lat, lon, sourcePoint } = candidate;
-    if (lat !== undefined) return lat === null ? undefined : { lat, lon };
+  /** A correction can confirm an isolated point, but one beyond the district is a typing error. */
+  function findCorrectedPoint(candidate) {
+    const { lat, lon } = candidate;
+    const isUsable = lat !== null && isWithinDistrictRadius({ lat, lon }, candidate);
+    return isUsable ? { lat, lon } : undefined;
+  }
 
-    const points = [locationIndex.findPoint(candidate), sourcePoint];
+  function findOwnPoint(candidate) {
+    if (candidate.lat !== undefined) return findCorrectedPoint(candidate);
+
+    const points = [locationIndex.findPoint(candidate), candidate.sourcePoint];
     return points.find((point) => point && isPlausible(point, candidate));
   }
 
@@ -44,14 +50,26 @@ export function createCoordinateResolver(candidates, locationIndex, report) {
     }
   }
 
-  return (candidate) => {
-    if (candidate.lat !== undefined) return { lat: candidate.lat, lon: candidate.lon };
+  function resolveCorrectedPoint(candidate) {
+    const point = findCorrectedPoint(candidate);
+    if (!point && candidate.lat !== null) {
+      report.add('invalid-coordinates', candidate, formatPoint(candidate));
+    }
+    return point;
+  }
 
+  function resolveOfficialPoint(candidate) {
     const ownPoint = findOwnPoint(candidate);
     if (candidate.sourcePoint) reportDiscardedSourcePoint(candidate, ownPoint);
 
     const point = ownPoint ?? findSameAddressPoint(candidate);
     if (!point) report.add('missing-coordinates', candidate);
+    return point;
+  }
+
+  return (candidate) => {
+    const isCorrected = candidate.lat !== undefined;
+    const point = isCorrected ? resolveCorrectedPoint(candidate) : resolveOfficialPoint(candidate);
     return point ?? { lat: null, lon: null };
   };
 }

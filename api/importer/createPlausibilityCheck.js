@@ -41,7 +41,7 @@ function isIsolated(point, districtPoints) {
 }
 
 /**
- * Returns `isPlausible(point, {region, district})`, judged by the source points of `candidates`.
+ * Returns predicates of `(point, {region, district})`, based on the source points of `candidates`.
  * A point is implausible outside Korea, beyond the radius of a district, or when it is isolated
  * from its own district and lies among another's institutions. An island school is isolated from
  * every district, so it passes.
@@ -58,19 +58,28 @@ export function createPlausibilityCheck(candidates) {
     return neighbors.some((neighbor) => neighbor.districtKey !== districtKey);
   }
 
-  return (point, area) => {
-    if (!isWithinBounds(point, KOREA_BOUNDS)) return false;
+  /** Returns 0 for a district with too few points to have a reliable median. */
+  function calculateMedianDistanceMeters(point, districtKey) {
+    const pointCount = pointsByDistrict[districtKey]?.length ?? 0;
+    if (pointCount < MIN_DISTRICT_POINT_COUNT) return 0;
+    return calculateDistanceMeters(point, medianPointsByDistrict[districtKey]);
+  }
 
-    const districtKey = getDistrictKey(area);
-    const districtPoints = pointsByDistrict[districtKey] ?? [];
-    if (districtPoints.length < MIN_DISTRICT_POINT_COUNT) return true;
-
-    const distanceMeters = calculateDistanceMeters(point, medianPointsByDistrict[districtKey]);
+  function isWithinDistrictRadius(point, area) {
     const maxRadiusMeters = REMOTE_ISLAND_DISTRICTS.includes(area.district)
       ? MAX_ISLAND_DISTRICT_RADIUS_METERS
       : MAX_DISTRICT_RADIUS_METERS;
-    if (distanceMeters <= ISOLATION_METERS) return true;
-    if (distanceMeters > maxRadiusMeters) return false;
+    return calculateMedianDistanceMeters(point, getDistrictKey(area)) <= maxRadiusMeters;
+  }
+
+  function isPlausible(point, area) {
+    if (!isWithinBounds(point, KOREA_BOUNDS) || !isWithinDistrictRadius(point, area)) return false;
+
+    const districtKey = getDistrictKey(area);
+    if (calculateMedianDistanceMeters(point, districtKey) <= ISOLATION_METERS) return true;
+    const districtPoints = pointsByDistrict[districtKey];
     return !(isIsolated(point, districtPoints) && isInOtherDistrict(point, districtKey));
-  };
+  }
+
+  return { isPlausible, isWithinDistrictRadius };
 }

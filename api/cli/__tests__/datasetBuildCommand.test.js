@@ -32,11 +32,16 @@ describe('dataset build', () => {
     assert.equal(dataset.institutions.length, 7);
   });
 
-  it('prints counts and a summary of problems', async () => {
+  it('prints the institution counts', async () => {
     const { stdout } = await runBuild('data.json');
 
     assert.match(stdout, /3 {2}schools with special classes \(3 with coordinates\)/);
     assert.match(stdout, /2 {2}support centres \(1 with coordinates\)/);
+  });
+
+  it('prints a summary of problems', async () => {
+    const { stdout } = await runBuild('data.json');
+
     assert.match(stdout, /1 {2}Listed without a map pin \[missing-coordinates\]/);
   });
 

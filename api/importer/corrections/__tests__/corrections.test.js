@@ -75,6 +75,15 @@ describe('a set correction', () => {
     });
   }
 
+  it('discards and reports coordinates far from the district', async () => {
+    const { findByName, problemTypes } = await buildFixture({
+      corrections: [{ action: 'set', id: 's-S905', lat: '35.48', lon: '130.9' }],
+    });
+
+    assert.equal(findByName('바탕05학교').lat, null);
+    assert.deepEqual(problemTypes, ['invalid-coordinates']);
+  });
+
   it('lists a school that had no class count', async () => {
     const { findByName } = await buildFixture({
       schools: [buildSchoolRow()],
