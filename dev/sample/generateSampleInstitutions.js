@@ -30,14 +30,14 @@ const LONGEST_NAME = '서울한울교육대학교사범대학부설푸른꿈나�
 const WEIGHTED_DISABILITY_AREAS = [
   ...times(6, () => ['intellectual']),
   ['intellectual', 'physical'],
-  ['intellectual', 'emotional', 'autism'],
+  ['intellectual', 'emotional'],
   ['hearing'],
-  ['hearing', 'communication'],
+  ['hearing', 'intellectual'],
   ['visual'],
   ['physical'],
-  ['physical', 'health'],
-  ['emotional', 'learning'],
-  ['autism', 'developmental'],
+  ['physical'],
+  ['emotional'],
+  ['visual', 'intellectual'],
   [],
 ];
 const WEIGHTED_LEVELS = [

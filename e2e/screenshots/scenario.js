@@ -33,13 +33,11 @@ export const INCOMPLETE_CLASS = buildClass({
   homepage: null,
 });
 
-// As in the official data, no school is designated for autism.
-const sampleInstitutions = generateSampleInstitutions().map((institution) => ({
-  ...institution,
-  disabilityAreas: institution.disabilityAreas.filter((area) => area !== 'autism'),
-}));
-
-export const INSTITUTIONS = [...sampleInstitutions, ...SHARED_POINT_CLASSES, INCOMPLETE_CLASS];
+export const INSTITUTIONS = [
+  ...generateSampleInstitutions(),
+  ...SHARED_POINT_CLASSES,
+  INCOMPLETE_CLASS,
+];
 
 export function findInstitution(name) {
   return INSTITUTIONS.find((institution) => institution.name === name);

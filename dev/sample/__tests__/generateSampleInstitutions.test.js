@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import {
   createSearchIndex,
   datasetSchema,
-  DISABILITY_TYPES,
   findWithinRadius,
   getRegion,
   hasCoordinates,
@@ -64,10 +63,10 @@ test('a center serves every district', () => {
   assert.deepEqual(unservedDistricts, []);
 });
 
-test('every disability type has a school', () => {
+test('schools use the five disability areas of the official data', () => {
   const areas = new Set(schools.flatMap(({ disabilityAreas }) => disabilityAreas));
 
-  assert.deepEqual(areas, new Set(DISABILITY_TYPES));
+  assert.deepEqual(areas, new Set(['visual', 'hearing', 'intellectual', 'physical', 'emotional']));
 });
 
 test('every phone number has the unassigned exchange 000', () => {
