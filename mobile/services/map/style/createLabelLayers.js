@@ -57,7 +57,7 @@ const LABEL_CLASSES = [
   {
     id: 'town-label',
     'source-layer': 'places',
-    minzoom: 9,
+    minzoom: 8,
     filter: matchProperty('kind_detail', ['town']),
     colorName: 'cityLabel',
     layout: { 'text-size': interpolateByZoom({ 9: 11, 13: 14 }), 'text-padding': 12 },
