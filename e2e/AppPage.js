@@ -73,6 +73,16 @@ export class AppPage {
     await map.tap({ position: { x: width / 2, y } });
   }
 
+  /** Drags the map down by `distance` points, which moves its center north. */
+  async panMapNorth(distance) {
+    const { width, height } = await (await this.waitForMap()).boundingBox();
+    const { mouse } = this.page;
+    await mouse.move(width / 4, height / 3);
+    await mouse.down();
+    await mouse.move(width / 4, height / 3 + distance, { steps: 5 });
+    await mouse.up();
+  }
+
   /** Drags a finger `distance` points to the left from the center of `locator`. */
   async swipeLeft(locator, distance) {
     const { x, y, width, height } = await locator.boundingBox();

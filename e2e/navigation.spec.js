@@ -5,7 +5,7 @@ test('going back restores the scroll offset of a list at national scale', async 
   const app = new AppPage(page);
   await app.launchApp();
   await app.openSearch('class');
-  const row = page.getByRole('button', { name: /특수학급 \d+개/ }).nth(12);
+  const row = page.getByRole('button', { name: /\d학급/ }).nth(12);
   await row.scrollIntoViewIfNeeded();
   const { y: offsetBefore } = await row.boundingBox();
 

@@ -25,3 +25,13 @@ test('a tap on a rendered pin opens its sheet while the API is stopped', async (
 
   await expect(page.getByRole('heading', { name: '한빛학교' })).toBeVisible();
 });
+
+test('dragging the map offers "Search this area"', async ({ page }) => {
+  const app = new AppPage(page);
+  await app.launchApp();
+  await app.openNearby('school');
+
+  await app.panMapNorth(100);
+
+  await expect(app.getControl('이 지역에서 검색')).toBeVisible();
+});

@@ -12,7 +12,7 @@ test('favorites', async ({ app, launchApp, captureState }) => {
   await app.openTab('favorites');
   await app.getControl(SCHOOL_NAME).waitFor();
   await captureState('favorites');
-  await app.tapControl(app.t('compare.title'));
+  await app.tapControl(app.t('compare.open'));
   await captureState('compare-two');
   await app.tapControl(LONG_CLASS_NAME, 'checkbox');
   await captureState('compare-three');

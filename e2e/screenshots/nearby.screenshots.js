@@ -15,6 +15,8 @@ test('pins', async ({ app, launchApp, captureState }) => {
   await captureState('nearby-over-200');
   await app.tapControl(app.t('nearby.showList'));
   await captureState('nearby-list');
+  await app.tapControl(app.t('nearby.unlocated', { count: 2 }));
+  await captureState('nearby-unlocated');
 });
 
 test('kept chips and a pan', async ({ app, launchApp, captureState }) => {
@@ -22,7 +24,8 @@ test('kept chips and a pan', async ({ app, launchApp, captureState }) => {
   await app.openSearch('school');
   await app.tapControl(app.t('disabilityAreas.intellectual'), 'checkbox');
   await app.tapControl(app.t('actions.map'));
-  await app.swipeLeft(await app.waitForMap(), 60);
+  await app.panMapNorth(40);
+  await app.getControl(app.t('nearby.searchArea')).waitFor();
   await captureState('nearby-panned');
 });
 

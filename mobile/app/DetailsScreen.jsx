@@ -57,7 +57,6 @@ export function DetailsScreen({ institution: openedInstitution }) {
           </View>
           <CallButton institution={institution} />
           <ActionTiles institution={institution} onOpenMap={openMap} />
-          <NoteCard institutionId={id} />
           <RowGroup>
             {listFieldNames([kind]).map((fieldName) => (
               <FieldRow key={fieldName} field={formatField(t, institution, fieldName)} />
@@ -66,6 +65,7 @@ export function DetailsScreen({ institution: openedInstitution }) {
           <Footnote isCentered>
             {t('details.updatedAt', { date: formatDate(i18n, updatedAt, 'date') })}
           </Footnote>
+          <NoteCard institutionId={id} />
           {kind !== 'center' && (
             <>
               <SectionHeading>

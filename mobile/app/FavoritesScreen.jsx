@@ -4,12 +4,15 @@ import { SectionList } from 'react-native';
 import { Footnote } from '../components/common/Footnote.jsx';
 import { IconButton } from '../components/common/IconButton.jsx';
 import { SectionHeading } from '../components/common/SectionHeading.jsx';
+import { TextButton } from '../components/common/TextButton.jsx';
 import { FavoriteRow } from '../components/favorites/FavoriteRow.jsx';
+import { Banner } from '../components/feedback/Banner.jsx';
 import { FullScreenState } from '../components/feedback/FullScreenState.jsx';
 import { Screen } from '../components/navigation/Screen.jsx';
 import { ScreenHeader } from '../components/navigation/ScreenHeader.jsx';
 import { MIN_COMPARED_COUNT } from '../constants/favoriteLimits.js';
 import { SCROLL_CONTENT_STYLE } from '../constants/layout.js';
+import { useDatasetSync } from '../hooks/useDatasetSync.js';
 import { useFavoriteSections } from '../hooks/useFavoriteSections.js';
 import { useShareInstitutions } from '../hooks/useShareInstitutions.js';
 import { useViewNavigation } from '../hooks/useViewNavigation.js';
@@ -17,6 +20,19 @@ import { useViewNavigation } from '../hooks/useViewNavigation.js';
 const renderRow = ({ item }) => (
   <FavoriteRow favorite={item.favorite} institution={item.institution} />
 );
+
+function MissingDatasetBanner() {
+  const { t } = useTranslation();
+  const { status, isSyncing, refreshDataset } = useDatasetSync();
+  if (status !== 'unavailable') return null;
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      message={t('favorites.awaitingData')}
+      action={{ title: t('common.retry'), isDisabled: isSyncing, onPress: refreshDataset }}
+    />
+  );
+}
 
 export function FavoritesScreen() {
   const { t } = useTranslation();
@@ -47,9 +63,9 @@ export function FavoritesScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('tabs.favorites')}>
-        <IconButton
-          icon="git-compare-outline"
-          label={t('compare.title')}
+        <TextButton
+          title={t('compare.open')}
+          isInBar
           isDisabled={institutions.length < MIN_COMPARED_COUNT}
           onPress={() => openView('compare')}
         />
@@ -66,6 +82,7 @@ export function FavoritesScreen() {
         renderSectionHeader={({ section }) => (
           <SectionHeading>{`${t(`kinds.${section.key}.title`)} · ${section.data.length}`}</SectionHeading>
         )}
+        ListHeaderComponent={MissingDatasetBanner}
         ListFooterComponent={<Footnote isCentered>{t('favorites.swipeHint')}</Footnote>}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={SCROLL_CONTENT_STYLE}

@@ -20,8 +20,16 @@ const STEPS = [
 export function GuideScreen() {
   const { t } = useTranslation();
   const { openView } = useViewNavigation();
+  const footer = (
+    <Button
+      title={t('guide.findCenter')}
+      icon="location"
+      onPress={() => openView('districtCenter')}
+    />
+  );
+
   return (
-    <ScrollScreen title={t('guide.title')}>
+    <ScrollScreen footer={footer} title={t('guide.title')}>
       <AppText color="textSecondary">{t('guide.introduction')}</AppText>
       <Card style={styles.steps}>
         {STEPS.map(({ name, icon }, index) => (
@@ -35,11 +43,6 @@ export function GuideScreen() {
         ))}
       </Card>
       <Footnote>{t('guide.disclaimer')}</Footnote>
-      <Button
-        title={t('guide.findCenter')}
-        icon="location"
-        onPress={() => openView('districtCenter')}
-      />
     </ScrollScreen>
   );
 }

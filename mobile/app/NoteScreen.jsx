@@ -39,7 +39,7 @@ export function NoteScreen({ institutionId }) {
   return (
     <Screen>
       <ScreenHeader title={t('note.title')}>
-        <TextButton title={t('note.done')} isDisabled={isTooLong} onPress={closeView} />
+        <TextButton title={t('note.done')} isInBar isDisabled={isTooLong} onPress={closeView} />
       </ScreenHeader>
       <View style={styles.content}>
         <View>

@@ -40,6 +40,7 @@ export function NoticesScreen() {
         {hasNotices && (
           <TextButton
             title={t('notices.markAllRead')}
+            isInBar
             isDisabled={notices.every(({ read }) => read)}
             onPress={markAllNoticesRead}
           />

@@ -14,6 +14,7 @@ import { ResultList } from '../components/search/ResultList.jsx';
 import { ResultToolbar } from '../components/search/ResultToolbar.jsx';
 import { SearchField } from '../components/search/SearchField.jsx';
 import { useAccessibilityPreferences } from '../context/AccessibilityProvider.jsx';
+import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { useSearchResults } from '../hooks/useSearchResults.js';
 import { useViewNavigation } from '../hooks/useViewNavigation.js';
@@ -30,11 +31,12 @@ export function SearchScreen({ kind, initialQuery = '' }) {
   const updateFilters = (changedFilters) => setFilters({ ...filters, ...changedFilters });
   const openNearby = () => openView('nearby', { kind, filters });
 
-  // A screen reader reaches a floating button only after every row.
+  // A floating button comes after every row for a screen reader, and hides rows when space is short.
   const { isScreenReaderEnabled } = useAccessibilityPreferences();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const hasLargeText = useHasLargeText();
   const isMapButtonFloating =
-    results.totalCount > 0 && !isScreenReaderEnabled && !isKeyboardVisible;
+    results.totalCount > 0 && !isScreenReaderEnabled && !isKeyboardVisible && !hasLargeText;
 
   const listHeader = (
     <>
@@ -73,7 +75,7 @@ export function SearchScreen({ kind, initialQuery = '' }) {
         placeholder={t(`kinds.${kind}.searchPlaceholder`)}
         onQueryChange={setQuery}
       />
-      <DatasetGate>
+      <DatasetGate hasChips={hasFilters}>
         <ResultList
           {...search}
           results={results}

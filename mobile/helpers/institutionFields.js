@@ -7,12 +7,12 @@ import {
 import { joinSpokenParts } from './joinParts.js';
 
 const CONTACT_FIELD_NAMES = ['address', 'phone', 'fax', 'homepage'];
-const STATISTICS_FIELD_NAMES = ['disabilityAreas', 'specialClassCount', 'specialClassStudentCount'];
+const STATISTICS_FIELD_NAMES = ['specialClassCount', 'specialClassStudentCount', 'disabilityAreas'];
 
-const FACT_FIELD_NAMES_BY_KIND = {
-  school: ['disabilityAreas'],
-  class: ['category', 'specialClassCount', 'specialClassStudentCount', 'disabilityAreas'],
-  center: ['category', 'servedDistricts'],
+const FIELD_NAMES_BY_KIND = {
+  school: ['disabilityAreas', ...CONTACT_FIELD_NAMES],
+  class: ['category', ...CONTACT_FIELD_NAMES, ...STATISTICS_FIELD_NAMES],
+  center: ['category', 'servedDistricts', ...CONTACT_FIELD_NAMES],
 };
 
 function formatCount(t, key, count) {
@@ -37,8 +37,7 @@ const FIELD_FORMATTERS = {
 
 /** Returns the names of the fields that any of `kinds` has, in display order. */
 export function listFieldNames(kinds) {
-  const factFieldNames = kinds.flatMap((kind) => FACT_FIELD_NAMES_BY_KIND[kind]);
-  return [...new Set(factFieldNames), ...CONTACT_FIELD_NAMES];
+  return [...new Set(kinds.flatMap((kind) => FIELD_NAMES_BY_KIND[kind]))];
 }
 
 /**

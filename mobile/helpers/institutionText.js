@@ -52,12 +52,19 @@ export function formatShareText(t, { name, address, phone, homepage }) {
   return [name, ...fieldLines].join('\n');
 }
 
-/** Returns the secondary facts of a result row: the number of special classes and the ownership. */
-export function listFacts(t, institution) {
-  const { kind, specialClassCount } = institution;
-  const hasClassCount = kind === 'class' && specialClassCount !== undefined;
-  return [
-    hasClassCount && t('institution.specialClassCount', { count: specialClassCount }),
-    formatOwnership(t, institution),
-  ].filter(Boolean);
+/**
+ * Returns the tags of a result row: colored `traits` and neutral `facts`. A school's last
+ * disability area and a class count carry their year, so that old data does not look current.
+ */
+export function listTagTexts(t, institution) {
+  const { kind, specialClassCount: count, statisticsYear: year } = institution;
+  const appendYear = (text) => (year ? t('institution.withYear', { text, year }) : text);
+  const traits = listTraits(t, institution);
+  const facts = [formatOwnership(t, institution)].filter(Boolean);
+
+  if (kind === 'school' && traits.length > 0) traits.push(appendYear(traits.pop()));
+  if (kind === 'class' && count !== undefined) {
+    facts.unshift(appendYear(t('institution.specialClassCount', { count })));
+  }
+  return { traits, facts };
 }

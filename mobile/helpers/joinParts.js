@@ -7,3 +7,8 @@ export function joinVisibleParts(parts) {
 export function joinSpokenParts(parts) {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Puts each of the non-empty `parts` on its own line. */
+export function joinLines(parts) {
+  return parts.filter(Boolean).join('\n');
+}

@@ -1,7 +1,15 @@
+import { calculateDistanceMeters } from '@baeumgil/core';
+
 import { SCREEN_MARGIN } from '../constants/layout.js';
 
 const EQUATOR_LENGTH_KM = 40075;
 const TILE_SIZE_POINTS = 512;
+
+// Leaves room for the head and label of a pin on the circle's edge.
+const PIN_CLEARANCE_FACTOR = 1.15;
+
+// Beyond this the map no longer shows the user's own region in useful detail.
+const MAX_WIDENED_RADIUS_KM = 50;
 
 // The approximate heights of what covers the map or lies below it.
 const TOP_CONTROLS_HEIGHT = 140;
@@ -26,4 +34,10 @@ export function fitCamera({ center, radiusKm, diameter }) {
   const parallelLengthKm = EQUATOR_LENGTH_KM * Math.cos((center.lat * Math.PI) / 180);
   const pointsPerKm = diameter / 2 / radiusKm;
   return { center, zoom: Math.log2((pointsPerKm * parallelLengthKm) / TILE_SIZE_POINTS) };
+}
+
+/** Returns `area` widened to show `point`, which lies outside it. */
+export function widenToPoint({ center }, point) {
+  const distanceKm = calculateDistanceMeters(center, point) / 1000;
+  return { center, radiusKm: Math.min(distanceKm * PIN_CLEARANCE_FACTOR, MAX_WIDENED_RADIUS_KM) };
 }

@@ -1,35 +1,31 @@
-import { calculateDistanceMeters } from '@baeumgil/core';
 import { useMemo, useState } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { calculateMapLayout, fitCamera } from '../helpers/nearbyCamera.js';
+import { calculateMapLayout, fitCamera, widenToPoint } from '../helpers/nearbyCamera.js';
+import { useHasLargeText } from './useHasLargeText.js';
 
 /**
- * Returns a `camera` that fits `area` and `farthestResult` until `panTo` moves it. `viewport` is
- * the last reported one, and `hasUserMoved` tells of a drag or pinch. A new `area` resets all three.
+ * Returns a `camera` that fits `area` and its `results` until `panTo` moves it. `viewport` is the
+ * last reported one, and `hasUserMoved` tells of a drag or pinch. A new `area` resets all three.
  */
-export function useNearbyCamera({ area, farthestResult, hasFullPanel }) {
-  const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
+export function useNearbyCamera({ area, results: { isRadiusEmpty, located }, hasSelection }) {
+  const screen = { frame: useSafeAreaFrame(), insets: useSafeAreaInsets() };
+  const hasFullPanel = useHasLargeText() || isRadiusEmpty;
   const [lastMoves, setLastMoves] = useState(null);
   const { viewport, hasUserMoved, pannedCamera } = lastMoves?.area === area ? lastMoves : {};
 
-  const farthestKm = calculateDistanceMeters(area.center, farthestResult ?? area.center) / 1000;
-  const radiusKm = Math.max(area.radiusKm, farthestKm);
   // Selecting a marker changes only the padding; it must not change the fitted zoom.
-  const { diameter } = calculateMapLayout({
-    frame,
-    insets,
-    hasFullPanel: radiusKm > area.radiusKm,
-  });
-  const fittedCamera = useMemo(
-    () => fitCamera({ ...area, radiusKm, diameter }),
-    [area, radiusKm, diameter],
-  );
+  const { diameter } = calculateMapLayout({ ...screen, hasFullPanel });
+  const { padding } = calculateMapLayout({ ...screen, hasFullPanel: hasFullPanel || hasSelection });
+  const outlyingPoint = isRadiusEmpty ? located.at(-1) : undefined;
+  const fittedCamera = useMemo(() => {
+    const circle = outlyingPoint ? widenToPoint(area, outlyingPoint) : area;
+    return fitCamera({ ...circle, diameter });
+  }, [area, outlyingPoint, diameter]);
 
   return {
     camera: pannedCamera ?? fittedCamera,
-    padding: calculateMapLayout({ frame, insets, hasFullPanel }).padding,
+    padding,
     viewport,
     hasUserMoved,
     recordViewport(newViewport) {

@@ -28,7 +28,7 @@ test("Back closes the marker's sheet before its view", async () => {
 
   await pressHardwareBack();
 
-  expect(screen.getByRole('heading', { name: '1 place within 3 km' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: '1 found within 3 km' })).toBeVisible();
 });
 
 test('Back in another tab returns to the Find tab with its history', async () => {

@@ -136,8 +136,6 @@ describe('with three saved schools', () => {
 
     await openTab('Favourites');
 
-    expect(
-      screen.getByLabelText('누리학교, Details appear once the data has loaded'),
-    ).toBeVisible();
+    expect(screen.getByLabelText('누리학교')).toBeVisible();
   });
 });

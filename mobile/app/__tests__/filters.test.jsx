@@ -78,7 +78,7 @@ test('the footer adds the schools that publish no disability area', async () => 
   await pressControl('Special Schools');
   await pressControl('Hearing', 'checkbox');
 
-  await pressControl('Also show 1 school with no published area');
+  await pressControl('Also show 1 school with no disability area listed');
 
   expect(listResultNames()).toEqual(['한빛학교', '새롬학교']);
 });

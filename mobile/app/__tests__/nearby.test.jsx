@@ -206,9 +206,15 @@ test('only institutions of the area are listed as having no coordinates', async 
     buildInstitution({ id: 's-4', name: '노원학교', district: '노원구', lat: null, lon: null }),
   ]);
 
-  await pressControl('1 in this area without a map position');
+  await pressControl('1 more not shown on the map');
 
   expect(getControl('빈터학교')).toBeVisible();
+});
+
+test('a radius is not called empty while an institution of the area has no coordinates', async () => {
+  await renderNearbySchools([FAR_SCHOOL, buildInstitution({ lat: null, lon: null })]);
+
+  expect(screen.getByText('No pins within 3 km')).toBeVisible();
 });
 
 test('the list view shows the results of the map', async () => {

@@ -21,9 +21,7 @@ function DistrictGrid({ region, district, kind, isOptional, onSelect }) {
   );
   const options = districts.map((name) => ({ value: name, title: name }));
   if (isOptional) options.unshift({ value: null, title: t('area.wholeRegion') });
-  return (
-    <OptionGrid options={options} selectedValue={district} columnCount={3} onSelect={onSelect} />
-  );
+  return <OptionGrid options={options} selectedValue={district} onSelect={onSelect} />;
 }
 
 /**

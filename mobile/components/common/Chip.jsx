@@ -20,7 +20,7 @@ export function Chip({ title, label = title, isSelected, ...touchableProps }) {
         {isSelected && <Icon name="checkmark" size={16} color="onPrimary" />}
         <AppText
           variant="subtitle"
-          numberOfLines={2}
+          numberOfLines={1}
           weight={isSelected ? 'semiBold' : 'regular'}
           color={isSelected ? 'onPrimary' : 'text'}
         >
@@ -33,8 +33,9 @@ export function Chip({ title, label = title, isSelected, ...touchableProps }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    touchTarget: { maxWidth: 280, paddingVertical: 4 },
+    touchTarget: { paddingVertical: 4 },
     chip: {
+      maxWidth: 280,
       minHeight: 40,
       flexDirection: 'row',
       alignItems: 'center',

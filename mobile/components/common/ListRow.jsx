@@ -1,16 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
+import { TOUCH_TARGET_SIZE } from '../../constants/layout.js';
 import { joinSpokenParts } from '../../helpers/joinParts.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { AppText } from './AppText.jsx';
 import { Touchable } from './Touchable.jsx';
 
-/** A title and subtitle between optional `leading` and `trailing` elements; a button with `onPress`. */
+/**
+ * A title, a subtitle and one-line `remarks` between optional `leading` and `trailing` elements.
+ * With `onPress` it is a button.
+ */
 export function ListRow({
   title,
   titleVariant = 'headline',
   subtitle,
+  subtitleColor = 'textSecondary',
   subtitleLineCount,
-  label = joinSpokenParts([title, subtitle]),
+  remarks = [],
+  label = joinSpokenParts([title, subtitle, ...remarks]),
   leading,
   trailing,
   onPress,
@@ -18,17 +25,23 @@ export function ListRow({
   style,
   ...accessibilityProps
 }) {
+  const hasLargeText = useHasLargeText();
   const rowStyle = [styles.row, isFlush && styles.flush, style];
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.text}>
         <AppText variant={titleVariant}>{title}</AppText>
         {Boolean(subtitle) && (
-          <AppText variant="subtitle" color="textSecondary" numberOfLines={subtitleLineCount}>
+          <AppText variant="subtitle" color={subtitleColor} numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}
+        {remarks.map((remark) => (
+          <AppText key={remark} variant="subtitle" color="secondary" numberOfLines={1}>
+            {remark}
+          </AppText>
+        ))}
       </View>
       {trailing}
     </>
@@ -54,6 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
-  flush: { paddingHorizontal: 0, paddingVertical: 6 },
+  flush: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 0, paddingVertical: 6 },
   text: { flex: 1, gap: 2 },
 });

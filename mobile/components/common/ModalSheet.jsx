@@ -13,7 +13,7 @@ import { IconButton } from './IconButton.jsx';
 import { SheetPanel } from './SheetPanel.jsx';
 
 /** A modal bottom sheet, open while mounted. Its content scrolls; `footer` stays in view. */
-export function ModalSheet({ title, footer, onClose, children }) {
+export function ModalSheet({ title, headerAction, footer, onClose, children }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -22,7 +22,10 @@ export function ModalSheet({ title, footer, onClose, children }) {
 
   const header = (
     <View style={styles.header}>
-      <Heading maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{title}</Heading>
+      <Heading style={styles.title} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {title}
+      </Heading>
+      {headerAction}
       <IconButton icon="close" label={t('common.close')} onPress={onClose} />
     </View>
   );
@@ -54,11 +57,11 @@ const createStyles = (colors) =>
     header: {
       flexDirection: 'row',
       alignItems: 'center',
-      justifyContent: 'space-between',
       paddingLeft: SCREEN_MARGIN,
       paddingRight: 8,
       paddingVertical: 4,
     },
+    title: { flex: 1 },
     content: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
     footer: {
       paddingHorizontal: SCREEN_MARGIN,

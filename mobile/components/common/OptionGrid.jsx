@@ -1,23 +1,22 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '../../constants/layout.js';
 import { useThemedStyles } from '../../context/AppearanceProvider.jsx';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { AppText } from './AppText.jsx';
-import { Icon } from './Icon.jsx';
 import { Touchable } from './Touchable.jsx';
 
-/** A single choice among `options` (`{value, title}`). Large text reduces `columnCount`. */
-export function OptionGrid({ options, selectedValue, columnCount, onSelect }) {
+/** A single choice among `options` (`{value, title}`). */
+export function OptionGrid({ options, selectedValue, onSelect }) {
   const styles = useThemedStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
-  const width = `${100 / Math.ceil(columnCount / Math.max(1, fontScale))}%`;
+  const columnCount = useHasLargeText() ? 2 : 3;
 
   return (
     <View role="radiogroup" style={styles.grid}>
       {options.map(({ value, title }) => {
         const isSelected = value === selectedValue;
         return (
-          <View key={value} style={[styles.cell, { width }]}>
+          <View key={value} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <Touchable
               role="radio"
               label={title}
@@ -25,14 +24,9 @@ export function OptionGrid({ options, selectedValue, columnCount, onSelect }) {
               onPress={() => onSelect(value)}
               style={[styles.option, isSelected && styles.selectedOption]}
             >
-              {isSelected && (
-                <View style={styles.checkmark}>
-                  <Icon name="checkmark" size={14} color="onPrimary" />
-                </View>
-              )}
               <AppText
                 variant="subtitle"
-                weight="semiBold"
+                weight={isSelected ? 'bold' : 'regular'}
                 color={isSelected ? 'onPrimary' : 'text'}
                 style={styles.title}
               >
@@ -58,7 +52,6 @@ const createStyles = (colors) =>
       borderRadius: RADII.medium,
       backgroundColor: colors.surfaceMuted,
     },
-    checkmark: { position: 'absolute', top: 3, left: 6 },
     selectedOption: { backgroundColor: colors.primary },
     title: { textAlign: 'center' },
   });

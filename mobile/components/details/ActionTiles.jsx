@@ -67,7 +67,7 @@ export function ActionTiles({ institution, onOpenMap }) {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch', rowGap: 8 },
-  tile: { flexGrow: 1, minWidth: '19%' },
+  tile: { flexGrow: 1, minWidth: '21%' },
   halfWidthTile: { minWidth: '45%' },
   content: { alignItems: 'center', gap: 4, paddingHorizontal: 2, paddingVertical: 10 },
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { KIND_APPEARANCES } from '../../constants/kindAppearances.js';
 import { useAppStore } from '../../context/StoresContext.js';
-import { formatArea } from '../../helpers/institutionText.js';
-import { joinVisibleParts } from '../../helpers/joinParts.js';
+import { joinLines } from '../../helpers/joinParts.js';
 import { useFavorite } from '../../hooks/useFavorite.js';
 import { Card } from '../common/Card.jsx';
 import { IconButton } from '../common/IconButton.jsx';
@@ -12,19 +12,19 @@ import { ListRow } from '../common/ListRow.jsx';
 import { CallableRow } from '../institution/CallableRow.jsx';
 import { SwipeToDelete } from './SwipeToDelete.jsx';
 
+const UNLISTED_APPEARANCE = { icon: 'alert-circle-outline', tone: 'warning' };
+
 function ListedFavorite({ institution, noteText, accessibilityProps }) {
   const { t } = useTranslation();
   const hasCenterAlerts = useAppStore('settings', (settings) => settings.centerAlertsEnabled);
   const isSubscribed = hasCenterAlerts && institution.kind === 'center';
-  const alertText =
-    isSubscribed && joinVisibleParts([formatArea(institution), t('favorites.alertsOn')]);
 
   return (
     <Card>
       <CallableRow
         institution={institution}
-        subtitle={noteText || alertText}
-        subtitleLineCount={2}
+        remarks={[isSubscribed && t('favorites.alertsOn'), noteText].filter(Boolean)}
+
         {...accessibilityProps}
       />
     </Card>
@@ -32,22 +32,26 @@ function ListedFavorite({ institution, noteText, accessibilityProps }) {
 }
 
 /** A favorite known only by its snapshot: the dataset has dropped it, or is not loaded. */
-function SnapshotFavorite({ name, noteText, deleteLabel, onDelete }) {
+function SnapshotFavorite({
+  favorite: { kind, name },
+  noteText,
+  deleteButton,
+  accessibilityProps,
+}) {
   const { t } = useTranslation();
   const isUnlisted = useAppStore('dataset', ({ status }) => status === 'ready');
-  const statusText = t(isUnlisted ? 'favorites.noLongerListed' : 'favorites.awaitingData');
+  const appearance = isUnlisted ? UNLISTED_APPEARANCE : KIND_APPEARANCES[kind];
 
   return (
-    <Card isMuted style={styles.snapshotCard}>
+    <Card isMuted={isUnlisted} style={styles.snapshotCard}>
       <ListRow
-        leading={
-          <IconTile icon={isUnlisted ? 'alert-circle-outline' : 'time-outline'} tone="warning" />
-        }
+        leading={<IconTile {...appearance} />}
         title={name}
-        subtitle={[statusText, noteText].filter(Boolean).join('\n')}
+        subtitle={joinLines([isUnlisted && t('favorites.noLongerListed'), noteText])}
         style={styles.snapshotRow}
+        {...accessibilityProps}
       />
-      <IconButton icon="trash-outline" color="danger" label={deleteLabel} onPress={onDelete} />
+      {isUnlisted && deleteButton}
     </Card>
   );
 }
@@ -74,10 +78,17 @@ export function FavoriteRow({ favorite, institution }) {
         />
       ) : (
         <SnapshotFavorite
-          name={name}
+          favorite={favorite}
           noteText={noteText}
-          deleteLabel={deleteLabel}
-          onDelete={removeWithUndo}
+          deleteButton={
+            <IconButton
+              icon="trash-outline"
+              color="danger"
+              label={deleteLabel}
+              onPress={removeWithUndo}
+            />
+          }
+          accessibilityProps={accessibilityProps}
         />
       )}
     </SwipeToDelete>

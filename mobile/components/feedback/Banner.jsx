@@ -31,7 +31,7 @@ export function Banner({ message, icon, tone = 'warning', action, isFloating }) 
           {message}
         </AppText>
       </View>
-      {action && <TextButton color={tone} {...action} />}
+      {action && <TextButton color={tone} isInBar={isFloating} {...action} />}
     </View>
   );
 }
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: 4,
     borderRadius: RADII.medium,
@@ -52,6 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    padding: 8,
+    paddingHorizontal: 8,
+    paddingVertical: 12,
   },
 });

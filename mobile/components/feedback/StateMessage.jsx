@@ -1,19 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '../../constants/typography.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { AppText } from '../common/AppText.jsx';
 import { Button } from '../common/Button.jsx';
 import { StateIllustration } from './StateIllustration.jsx';
 
 /**
  * An empty or failed state: an illustration, what happened and one action (`Button` props).
- * `isCompact` drops the illustration to keep the action in view.
+ * `isCompact` or large text drops the illustration to keep the action in view.
  */
 export function StateMessage({ icon, badgeIcon, title, description, action, isCompact }) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.container}>
-      {!isCompact && <StateIllustration icon={icon} badgeIcon={badgeIcon} />}
+      {!isCompact && !hasLargeText && <StateIllustration icon={icon} badgeIcon={badgeIcon} />}
       <View style={styles.text}>
-        <AppText role="heading" variant="title" style={styles.centered}>
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.centered}
+        >
           {title}
         </AppText>
         <AppText color="textSecondary" style={styles.centered}>

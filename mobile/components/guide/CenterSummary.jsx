@@ -23,7 +23,7 @@ export function CenterSummary({ institution: center }) {
           {center.phone}
         </AppText>
       )}
-      <InstitutionActions institution={center} />
+      <InstitutionActions institution={center} mainAction="call" />
     </View>
   );
 }

@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { RADII, SCREEN_MARGIN } from '../../constants/layout.js';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography.js';
 import { useTheme, useThemedStyles } from '../../context/AppearanceProvider.jsx';
 import { useAppStore } from '../../context/StoresContext.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useViewNavigation } from '../../hooks/useViewNavigation.js';
 import { AppText } from '../common/AppText.jsx';
 import { Heading } from '../common/Heading.jsx';
 import { IconButton } from '../common/IconButton.jsx';
 
 const WAVE_HEIGHT = 72;
+// Below this window height, the tagline would push the three kinds off the first screen.
+const MIN_TAGLINE_HEIGHT = 640;
 
 function NoticesButton() {
   const { t } = useTranslation();
@@ -73,26 +75,27 @@ function Wave() {
 export function HomeHeader() {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const { height } = useWindowDimensions();
+  const hasTagline = !useHasLargeText() && height >= MIN_TAGLINE_HEIGHT;
   return (
     <View>
       <View style={styles.header}>
-        <View aria-hidden style={styles.mark}>
-          <PathMark />
-        </View>
         <View style={styles.titleRow}>
-          <Heading variant="headline" weight="bold" color="onHeader">
+          <Heading variant={hasTagline ? 'headline' : 'title'} weight="bold" color="onHeader">
             {t('common.appName')}
           </Heading>
           <NoticesButton />
         </View>
-        <AppText
-          variant="display"
-          color="onHeader"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.tagline}
-        >
-          {t('home.tagline')}
-        </AppText>
+        {hasTagline && (
+          <>
+            <View aria-hidden style={styles.mark}>
+              <PathMark />
+            </View>
+            <AppText variant="display" color="onHeader" style={styles.tagline}>
+              {t('home.tagline')}
+            </AppText>
+          </>
+        )}
       </View>
       <View aria-hidden style={styles.wave}>
         <Wave />
@@ -105,7 +108,6 @@ const createStyles = (colors) =>
   StyleSheet.create({
     header: {
       paddingLeft: SCREEN_MARGIN,
-      paddingBottom: 24,
       backgroundColor: colors.headerBackground,
     },
     titleRow: {
@@ -115,7 +117,7 @@ const createStyles = (colors) =>
       paddingRight: 8,
       paddingVertical: 4,
     },
-    tagline: { marginTop: 8, marginRight: 72 },
+    tagline: { marginTop: 8, marginRight: 72, marginBottom: 24 },
     mark: { position: 'absolute', right: 36, bottom: 0 },
     // The 1 pt overlap hides the seam between the header and the wave.
     wave: { marginTop: -1, marginBottom: -WAVE_HEIGHT },

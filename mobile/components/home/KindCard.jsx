@@ -36,7 +36,7 @@ export function KindCard({ kind }) {
       >
         <IconTile icon={icon} tone={tone} isLarge />
         <View style={styles.text}>
-          <WrappingRow>
+          <WrappingRow style={styles.titleRow}>
             <AppText variant="headline" weight="bold">
               {title}
             </AppText>
@@ -60,8 +60,9 @@ export function KindCard({ kind }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    card: { minHeight: 92, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 16 },
+    card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 16 },
     text: { flex: 1, gap: 2 },
+    titleRow: { justifyContent: 'space-between' },
     countSkeleton: {
       width: 44,
       height: 16,

@@ -8,16 +8,17 @@ import { useViewNavigation } from '../../hooks/useViewNavigation.js';
 import { IconTile } from '../common/IconTile.jsx';
 import { ListRow } from '../common/ListRow.jsx';
 
-/** A row with the kind's icon that opens Details. Its default `subtitle` is a summary. */
-export function CompactInstitutionRow({ institution, subtitle, ...listRowProps }) {
+/** A row with the kind's icon that opens Details. */
+export function CompactInstitutionRow({ institution, ...listRowProps }) {
   const { t } = useTranslation();
   const { openDetails } = useViewNavigation();
   const distanceText = useDistanceText(institution);
+  const summary = joinVisibleParts([distanceText, formatSummary(t, institution)]);
   return (
     <ListRow
       leading={<IconTile {...KIND_APPEARANCES[institution.kind]} />}
       title={institution.name}
-      subtitle={subtitle || joinVisibleParts([distanceText, formatSummary(t, institution)])}
+      subtitle={summary}
       onPress={() => openDetails(institution)}
       {...listRowProps}
     />

@@ -6,22 +6,26 @@ import { Button } from '../common/Button.jsx';
 import { WrappingRow } from '../common/WrappingRow.jsx';
 import { CallButton } from './CallButton.jsx';
 
-/** The wide Call and Details buttons at the foot of a sheet or card. */
-export function InstitutionActions({ institution }) {
+/** The wide buttons of a sheet or card. `mainAction`, 'call' or 'details', is the filled one. */
+export function InstitutionActions({ institution, mainAction }) {
   const { t } = useTranslation();
   const { openDetails } = useViewNavigation();
+  const getEmphasisProps = (action) =>
+    action === mainAction
+      ? { style: styles.mainButton }
+      : { variant: 'tonal', style: styles.button };
+
   return (
     <WrappingRow style={styles.actions}>
       <CallButton
         institution={institution}
         label={t('actions.callNamed', { name: institution.name })}
-        variant="tonal"
-        style={styles.callButton}
+        {...getEmphasisProps('call')}
       />
       <Button
         title={t('actions.details')}
         onPress={() => openDetails(institution)}
-        style={styles.detailsButton}
+        {...getEmphasisProps('details')}
       />
     </WrappingRow>
   );
@@ -29,6 +33,6 @@ export function InstitutionActions({ institution }) {
 
 const styles = StyleSheet.create({
   actions: { rowGap: 8, marginTop: 12 },
-  callButton: { flexGrow: 1 },
-  detailsButton: { flexGrow: 3 },
+  button: { flexGrow: 1 },
+  mainButton: { flexGrow: 3 },
 });

@@ -3,12 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  formatShortAddress,
-  formatStatisticsYear,
-  listFacts,
-  listTraits,
-} from '../../helpers/institutionText.js';
+import { formatShortAddress, listTagTexts } from '../../helpers/institutionText.js';
 import { joinSpokenParts } from '../../helpers/joinParts.js';
 import { useDistanceText } from '../../hooks/useDistanceText.js';
 import { useViewNavigation } from '../../hooks/useViewNavigation.js';
@@ -24,13 +19,13 @@ export const InstitutionRow = memo(function InstitutionRow({ institution, query 
   const { t } = useTranslation();
   const { openDetails } = useViewNavigation();
   const addressText = formatShortAddress(institution);
+  const { traits, facts } = listTagTexts(t, institution);
   const label = joinSpokenParts([
     institution.name,
     useDistanceText(institution),
     addressText,
-    ...listTraits(t, institution),
-    ...listFacts(t, institution),
-    formatStatisticsYear(t, institution),
+    ...traits,
+    ...facts,
   ]);
 
   return (

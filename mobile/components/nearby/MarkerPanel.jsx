@@ -6,22 +6,26 @@ import { MAX_BAR_FONT_SCALE } from '../../constants/typography.js';
 import { FocusScope } from '../../context/FocusScope.jsx';
 import { formatShortAddress } from '../../helpers/institutionText.js';
 import { useBackOverride } from '../../hooks/useBackOverride.js';
-import { Chevron } from '../common/Chevron.jsx';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { Heading } from '../common/Heading.jsx';
 import { IconButton } from '../common/IconButton.jsx';
-import { CompactInstitutionRow } from '../institution/CompactInstitutionRow.jsx';
 import { FavoriteStar } from '../institution/FavoriteStar.jsx';
 import { InstitutionActions } from '../institution/InstitutionActions.jsx';
 import { InstitutionTags } from '../institution/InstitutionTags.jsx';
 import { LocationLine } from '../institution/LocationLine.jsx';
 import { MapPanel } from '../map/MapPanel.jsx';
+import { InstitutionLinks } from './InstitutionLinks.jsx';
 
 function InstitutionPreview({ institution }) {
+  // Large text makes the sheet scroll, so the actions come first.
+  const hasLargeText = useHasLargeText();
+  const actions = <InstitutionActions institution={institution} mainAction="details" />;
   return (
     <>
+      {hasLargeText && actions}
       <LocationLine institution={institution} addressText={formatShortAddress(institution)} />
       <InstitutionTags institution={institution} />
-      <InstitutionActions institution={institution} />
+      {!hasLargeText && actions}
     </>
   );
 }
@@ -54,15 +58,7 @@ export function MarkerPanel({ institutions, onClose }) {
         {chosenInstitution ? (
           <InstitutionPreview institution={chosenInstitution} />
         ) : (
-          institutions.map((institution) => (
-            <CompactInstitutionRow
-              key={institution.id}
-              institution={institution}
-              trailing={<Chevron />}
-              onPress={() => setChosenId(institution.id)}
-              isFlush
-            />
-          ))
+          <InstitutionLinks institutions={institutions} onSelect={({ id }) => setChosenId(id)} />
         )}
       </MapPanel>
     </FocusScope>

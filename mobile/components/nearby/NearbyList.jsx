@@ -3,14 +3,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CARD_GAP, SCROLL_CONTENT_STYLE } from '../../constants/layout.js';
 import { IconButton } from '../common/IconButton.jsx';
-import { RowGroup } from '../common/RowGroup.jsx';
-import { SectionHeading } from '../common/SectionHeading.jsx';
 import { Banner } from '../feedback/Banner.jsx';
-import { CallableRow } from '../institution/CallableRow.jsx';
 import { InstitutionRow } from '../institution/InstitutionRow.jsx';
 import { Screen } from '../navigation/Screen.jsx';
 import { ScreenHeader } from '../navigation/ScreenHeader.jsx';
-import { ActiveFilters } from './ActiveFilters.jsx';
 import { LocationBanner } from './LocationBanner.jsx';
 import { RadiusControl } from './RadiusControl.jsx';
 import { ResultSummary } from './ResultSummary.jsx';
@@ -24,22 +20,9 @@ export function NearbyList({ kind, filters, nearbyArea, results, hasMapFailed, o
   const header = (
     <View style={styles.header}>
       <RadiusControl selectedRadiusKm={area.radiusKm} onSelect={selectRadius} />
-      <ActiveFilters filters={filters} />
       {hasMapFailed && <Banner icon="map-outline" message={t('nearby.mapFailed')} />}
       <LocationBanner />
-      {results.unlocated.length > 0 && (
-        <>
-          <SectionHeading>
-            {t('nearby.unlocated', { count: results.unlocated.length })}
-          </SectionHeading>
-          <RowGroup>
-            {results.unlocated.map((institution) => (
-              <CallableRow key={institution.id} institution={institution} />
-            ))}
-          </RowGroup>
-        </>
-      )}
-      <ResultSummary kind={kind} radiusKm={area.radiusKm} results={results} />
+      <ResultSummary kind={kind} filters={filters} radiusKm={area.radiusKm} results={results} />
     </View>
   );
 

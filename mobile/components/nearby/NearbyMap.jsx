@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { createMarker, getMarkerId, groupPins } from '../../helpers/markers.js';
 import { useNearbyCamera } from '../../hooks/useNearbyCamera.js';
 import { IconButton } from '../common/IconButton.jsx';
-import { Touchable } from '../common/Touchable.jsx';
 import { MapOverlay } from '../map/MapOverlay.jsx';
 import { MapTitleBar } from '../map/MapTitleBar.jsx';
 import { ThemedMap } from '../map/ThemedMap.jsx';
-import { ActiveFilters } from './ActiveFilters.jsx';
-import { FloatingPill } from './FloatingPill.jsx';
 import { LocationBanner } from './LocationBanner.jsx';
 import { MarkerPanel } from './MarkerPanel.jsx';
 import { OverviewPanel } from './OverviewPanel.jsx';
 import { RadiusControl } from './RadiusControl.jsx';
+import { SearchAreaButton } from './SearchAreaButton.jsx';
 
 export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLoadError }) {
   const { t } = useTranslation();
@@ -26,8 +24,8 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
   const hasSelection = selectedInstitutions.length > 0;
   const { camera, padding, viewport, hasUserMoved, recordViewport, panTo } = useNearbyCamera({
     area,
-    farthestResult: results.located.at(-1),
-    hasFullPanel: hasSelection || results.isRadiusEmpty,
+    results,
+    hasSelection,
   });
 
   const bounds = viewport?.bounds;
@@ -61,7 +59,7 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
       radiusKm={area.radiusKm}
       results={results}
       isTruncated={isTruncated}
-      onShowList={onShowList}
+      filters={filters}
     />
   );
   const locateButton = position && (
@@ -98,12 +96,9 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
           />
         </MapTitleBar>
         <RadiusControl selectedRadiusKm={area.radiusKm} onSelect={selectRadiusAtViewport} />
-        <ActiveFilters filters={filters} />
         {!hasSelection && <LocationBanner isFloating />}
         {hasUserMoved && !hasSelection && (
-          <Touchable label={t('nearby.searchArea')} onPress={() => selectCenter(viewport.center)}>
-            <FloatingPill icon="refresh" color="secondary" text={t('nearby.searchArea')} />
-          </Touchable>
+          <SearchAreaButton onPress={() => selectCenter(viewport.center)} />
         )}
       </MapOverlay>
     </>

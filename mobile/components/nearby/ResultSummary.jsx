@@ -1,33 +1,49 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { listDisabilityTypeNames, listLevelNames } from '../../helpers/filterText.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { AppText } from '../common/AppText.jsx';
+import { Tag } from '../common/Tag.jsx';
+import { WrappingRow } from '../common/WrappingRow.jsx';
+import { UnlocatedRow } from './UnlocatedRow.jsx';
+
+function getTitleKey(kind, { isRadiusEmpty, unlocated }) {
+  if (!isRadiusEmpty) return 'nearby.countWithinRadius';
+  // An institution without coordinates may still lie within the radius.
+  return unlocated.length > 0 ? 'nearby.noPinWithinRadius' : `kinds.${kind}.noneWithinRadius`;
+}
 
 function getHintKey({ isRadiusEmpty, located }) {
   if (!isRadiusEmpty) return null;
   return located.length > 0 ? 'nearby.nearestHint' : 'nearby.noMatchHint';
 }
 
-/** Says how many institutions the radius holds, or that the listed ones lie outside it. */
-export function ResultSummary({ kind, radiusKm, results }) {
+/** Says how many institutions the radius holds, under which filters, and which have no pin. */
+export function ResultSummary({ kind, filters, radiusKm, results, children }) {
   const { t } = useTranslation();
-  const title = results.isRadiusEmpty
-    ? t(`kinds.${kind}.noneWithinRadius`, { radiusKm })
-    : t('nearby.countWithinRadius', { radiusKm, count: results.located.length });
+  const title = t(getTitleKey(kind, results), { radiusKm, count: results.located.length });
   const hintKeys = [getHintKey(results), results.hasUnconfirmedMatch && 'nearby.unconfirmedHint'];
+  const filterNames = [...listDisabilityTypeNames(t, filters), ...listLevelNames(t, filters)];
   useAnnouncement(title);
 
   return (
     <View style={styles.summary}>
-      <AppText role="heading" variant="headline">
-        {title}
-      </AppText>
+      <WrappingRow>
+        <AppText role="heading" variant="headline">
+          {title}
+        </AppText>
+        {filterNames.length > 0 && (
+          <Tag tone="primary" text={t('nearby.activeFilters', { names: filterNames.join(', ') })} />
+        )}
+      </WrappingRow>
       {hintKeys.filter(Boolean).map((hintKey) => (
         <AppText key={hintKey} variant="subtitle" color="textSecondary">
           {t(hintKey)}
         </AppText>
       ))}
+      {children}
+      <UnlocatedRow institutions={results.unlocated} />
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function NoticeRow({ notice }) {
             {!notice.read && <UnreadDot />}
           </WrappingRow>
         </WrappingRow>
-        <AppText variant="headline" weight={notice.read ? 'regular' : 'bold'}>
+        <AppText variant="headline" weight={notice.read ? 'regular' : 'bold'} numberOfLines={3}>
           {notice.title}
         </AppText>
         <AppText variant="subtitle" color="textSecondary" numberOfLines={2}>

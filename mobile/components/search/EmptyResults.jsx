@@ -15,7 +15,7 @@ const MIN_ILLUSTRATED_HEIGHT = 660;
 export function EmptyResults({ kind, query, filters, hasUnfilteredMatch, onClearFilters }) {
   const { t } = useTranslation();
   const { openView } = useViewNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const searchIndex = useSearchIndex();
   const { cause, otherKind, matchCount } = useMemo(
@@ -38,7 +38,7 @@ export function EmptyResults({ kind, query, filters, hasUnfilteredMatch, onClear
     <StateMessage
       icon={icon}
       badgeIcon="help"
-      isCompact={isKeyboardVisible || height < MIN_ILLUSTRATED_HEIGHT * fontScale}
+      isCompact={isKeyboardVisible || height < MIN_ILLUSTRATED_HEIGHT}
       title={t(`emptyResults.${cause}.title`, values)}
       description={t(`emptyResults.${cause}.description`, values)}
       action={{ title: t(`emptyResults.${cause}.action`, values), onPress }}

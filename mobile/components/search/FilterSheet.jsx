@@ -1,37 +1,38 @@
 import { SCHOOL_LEVELS } from '@baeumgil/core';
 import xor from 'lodash/xor.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AreaPicker } from '../area/AreaPicker.jsx';
 import { AppText } from '../common/AppText.jsx';
 import { Button } from '../common/Button.jsx';
 import { Chip } from '../common/Chip.jsx';
 import { ModalSheet } from '../common/ModalSheet.jsx';
+import { TextButton } from '../common/TextButton.jsx';
 import { WrappingRow } from '../common/WrappingRow.jsx';
 
 /** Edits the school level and area. Each change applies at once through `onChange(changedFilters)`. */
 export function FilterSheet({ kind, filters, resultCount, onChange, onClose }) {
   const { t } = useTranslation();
 
+  const resetButton = (
+    <TextButton
+      title={t('filters.reset')}
+      isInBar
+      isDisabled={!filters.region && filters.levels.length === 0}
+      onPress={() => onChange({ levels: [], region: null, district: null })}
+    />
+  );
   const footer = (
-    <WrappingRow style={styles.footer}>
-      <Button
-        title={t('filters.reset')}
-        variant="tonal"
-        isDisabled={!filters.region && filters.levels.length === 0}
-        onPress={() => onChange({ levels: [], region: null, district: null })}
-      />
-      <Button
-        title={t('filters.showResults', { count: resultCount })}
-        onPress={onClose}
-        style={styles.mainAction}
-      />
-    </WrappingRow>
+    <Button title={t('filters.showResults', { count: resultCount })} onPress={onClose} />
   );
 
   return (
-    <ModalSheet title={t('filters.title')} footer={footer} onClose={onClose}>
+    <ModalSheet
+      title={t('filters.title')}
+      headerAction={resetButton}
+      footer={footer}
+      onClose={onClose}
+    >
       {kind === 'class' && (
         <>
           <AppText role="heading" variant="headline">
@@ -53,8 +54,3 @@ export function FilterSheet({ kind, filters, resultCount, onChange, onClose }) {
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { rowGap: 8 },
-  mainAction: { flexGrow: 1, flexShrink: 1 },
-});

@@ -29,6 +29,10 @@ function FilterButton({ filters, onPress }) {
 export function ResultToolbar({ results, filters, onOpenFilters }) {
   const { t } = useTranslation();
   const { totalCount, isSortedByDistance, isOffline } = results;
+  const detailText = joinVisibleParts([
+    totalCount > 0 && t(isSortedByDistance ? 'search.byDistance' : 'search.byName'),
+    isOffline && t('search.offline'),
+  ]);
   useAnnouncement(t('search.resultCount', { count: totalCount }));
 
   return (
@@ -37,11 +41,7 @@ export function ResultToolbar({ results, filters, onOpenFilters }) {
         <AppText variant="subtitle" weight="bold">
           {t('search.shortResultCount', { count: totalCount })}
         </AppText>
-        {' · '}
-        {joinVisibleParts([
-          t(isSortedByDistance ? 'search.byDistance' : 'search.byName'),
-          isOffline && t('search.offline'),
-        ])}
+        {detailText && ` · ${detailText}`}
       </AppText>
       {onOpenFilters && <FilterButton filters={filters} onPress={onOpenFilters} />}
     </WrappingRow>

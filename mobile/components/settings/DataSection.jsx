@@ -5,9 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../context/AppearanceProvider.jsx';
 import { formatDate } from '../../helpers/dateText.js';
 import { useDatasetSync } from '../../hooks/useDatasetSync.js';
-import { useViewNavigation } from '../../hooks/useViewNavigation.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { Chevron } from '../common/Chevron.jsx';
 import { Icon } from '../common/Icon.jsx';
 import { RowGroup } from '../common/RowGroup.jsx';
 import { SectionHeading } from '../common/SectionHeading.jsx';
@@ -32,6 +30,7 @@ function RefreshRow() {
   const { t } = useTranslation();
   const dataset = useDatasetSync();
   const [wasRequested, setWasRequested] = useState(false);
+  const hasFailed = dataset.syncStatus === 'failed';
   const statusText = wasRequested ? formatSyncStatus(t, dataset) : null;
   useAnnouncement(dataset.isSyncing ? null : statusText);
 
@@ -45,13 +44,9 @@ function RefreshRow() {
       icon="refresh-outline"
       title={t('dataset.refresh')}
       subtitle={statusText}
+      subtitleColor={hasFailed ? 'danger' : undefined}
       trailing={
-        wasRequested && (
-          <SyncIndicator
-            isSyncing={dataset.isSyncing}
-            hasFailed={dataset.syncStatus === 'failed'}
-          />
-        )
+        wasRequested && <SyncIndicator isSyncing={dataset.isSyncing} hasFailed={hasFailed} />
       }
       aria-busy={dataset.isSyncing}
       onPress={requestRefresh}
@@ -61,7 +56,6 @@ function RefreshRow() {
 
 export function DataSection() {
   const { t, i18n } = useTranslation();
-  const { openView } = useViewNavigation();
   const { version, checkedAt } = useDatasetSync();
 
   return (
@@ -77,12 +71,6 @@ export function DataSection() {
           }
         />
         <RefreshRow />
-        <SettingRow
-          icon="information-circle-outline"
-          title={t('about.title')}
-          trailing={<Chevron />}
-          onPress={() => openView('about')}
-        />
       </RowGroup>
     </>
   );

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SHADOWS } from '../../constants/layout.js';
@@ -5,30 +6,31 @@ import { MAX_BAR_FONT_SCALE } from '../../constants/typography.js';
 import { useThemedStyles } from '../../context/AppearanceProvider.jsx';
 import { AppText } from '../common/AppText.jsx';
 import { Icon } from '../common/Icon.jsx';
+import { Touchable } from '../common/Touchable.jsx';
 
-export function FloatingPill({ icon, text, color }) {
+export function SearchAreaButton({ onPress }) {
+  const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   return (
-    <View style={styles.pill}>
-      <Icon name={icon} size={16} color={color} />
-      <AppText
-        variant="subtitle"
-        weight="semiBold"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
-        {text}
-      </AppText>
-    </View>
+    <Touchable label={t('nearby.searchArea')} onPress={onPress}>
+      <View style={styles.pill}>
+        <Icon name="refresh" size={16} color="secondary" />
+        <AppText
+          variant="subtitle"
+          weight="semiBold"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {t('nearby.searchArea')}
+        </AppText>
+      </View>
+    </Touchable>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
     pill: {
-      maxWidth: '100%',
-      alignSelf: 'center',
       flexDirection: 'row',
       alignItems: 'center',
       gap: 6,
