@@ -15,7 +15,7 @@ import { useThemedStyles } from '../context/AppearanceProvider.jsx';
 import { useFavorite } from '../hooks/useFavorite.js';
 import { useViewNavigation } from '../hooks/useViewNavigation.js';
 
-/** Edits a favorite's note. Every change is saved at once, so leaving the view loses nothing. */
+/** Edits a favorite's note. Each change within the length limit is saved at once. */
 export function NoteScreen({ institutionId }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
@@ -23,7 +23,7 @@ export function NoteScreen({ institutionId }) {
   const { favorite, saveNote } = useFavorite(institutionId);
   const [{ name, note: initialNote }] = useState(favorite);
   const [text, setText] = useState(initialNote);
-  const isTooLong = [...text].length > MAX_NOTE_LENGTH;
+  const [isTooLong, setIsTooLong] = useState(false);
 
   // The favorite can be removed from another tab while this view stays mounted.
   const isRemoved = !favorite;
@@ -33,7 +33,8 @@ export function NoteScreen({ institutionId }) {
 
   function updateNote(newText) {
     setText(newText);
-    saveNote(newText);
+    const isSaved = saveNote(newText);
+    setIsTooLong(!isSaved);
   }
 
   return (

@@ -51,14 +51,16 @@ function createActions(set, get) {
       set({ favorites: orderBy(favorites, 'addedAt', 'desc') });
     },
 
-    /** Stores the first `MAX_NOTE_LENGTH` characters of `text`, trimmed. */
+    /** Returns false, and keeps the saved note, if `text` exceeds `MAX_NOTE_LENGTH` characters. */
     setFavoriteNote(id, text) {
-      const note = [...text].slice(0, MAX_NOTE_LENGTH).join('').trim();
+      const note = text.trim();
+      if ([...note].length > MAX_NOTE_LENGTH) return false;
       set({
         favorites: get().favorites.map((favorite) =>
           favorite.institutionId === id ? { ...favorite, note } : favorite,
         ),
       });
+      return true;
     },
   };
 }

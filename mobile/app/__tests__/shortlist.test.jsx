@@ -100,7 +100,15 @@ describe('a note', () => {
   test('over 2,000 characters shows the limit', async () => {
     fireEvent.changeText(await openNoteEditor('가람학교'), '가'.repeat(2001));
 
-    expect(screen.getByText(/first 2,000 characters are saved/)).toBeVisible();
+    expect(screen.getByText(/^Not saved: a note holds up to 2,000/)).toBeVisible();
+  });
+
+  test('keeps its saved text when an edit over the limit is abandoned', async () => {
+    fireEvent.changeText(await openNoteEditor('가람학교'), `${'가'.repeat(2000)}1월 상담`);
+
+    await pressControl('Back');
+
+    expect(getControl('My note')).toHaveAccessibleName('My note, 1월 상담');
   });
 });
 
