@@ -1,4 +1,4 @@
-import { calculateMapLayout } from '@baeumgil/mobile/helpers/nearbyCamera.js';
+import { calculateCircleDiameter } from '@baeumgil/mobile/helpers/nearbyCamera.js';
 import { createI18n } from '@baeumgil/mobile/locales/createI18n.js';
 import { expect } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp.js';
@@ -8,10 +8,9 @@ const PIN_HEAD_OFFSET = 21;
 
 /** Drives the app in the browser preview. `t` translates into the language of the page. */
 export class AppPage {
-  constructor(page, { languageCode = 'ko', insets = { top: 0, bottom: 0 } } = {}) {
+  constructor(page, languageCode = 'ko') {
     this.page = page;
     this.t = createI18n(languageCode).t;
-    this.insets = insets;
   }
 
   /** Opens the app. `storedStates` maps a store's key to the state it holds on the first launch. */
@@ -62,15 +61,13 @@ export class AppPage {
 
   /** Taps the pin that Nearby draws `northKm` north of its center, at the default radius. */
   async tapPin(northKm) {
-    const map = await this.waitForMap();
-    const { width, height } = await map.boundingBox();
-    const { padding, diameter } = calculateMapLayout({
-      frame: this.page.viewportSize(),
-      insets: this.insets,
-    });
-    const pointsPerKm = diameter / 2 / DEFAULT_RADIUS_KM;
-    const y = (padding.top + height - padding.bottom) / 2 - northKm * pointsPerKm - PIN_HEAD_OFFSET;
-    await map.tap({ position: { x: width / 2, y } });
+    await this.waitForMap();
+    const box = await this.page.getByTestId('uncovered-map').boundingBox();
+    const northOffset = (northKm * calculateCircleDiameter(box)) / 2 / DEFAULT_RADIUS_KM;
+    await this.page.touchscreen.tap(
+      box.x + box.width / 2,
+      box.y + box.height / 2 - northOffset - PIN_HEAD_OFFSET,
+    );
   }
 
   /** Drags the map down by `distance` points, which moves its center north. */

@@ -19,7 +19,7 @@ export const test = serverTest.extend({
   async app({ page, locale, safeAreaInsets }, use) {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
-    await use(new AppPage(page, { languageCode: locale, insets: safeAreaInsets }));
+    await use(new AppPage(page, locale));
   },
 
   /** `launchApp(storedStates)` opens the app in the project's palette family. */

@@ -14,6 +14,7 @@ import { MIN_COMPARED_COUNT } from '../constants/favoriteLimits.js';
 import { SCROLL_CONTENT_STYLE } from '../constants/layout.js';
 import { useDatasetSync } from '../hooks/useDatasetSync.js';
 import { useFavoriteSections } from '../hooks/useFavoriteSections.js';
+import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { useShareInstitutions } from '../hooks/useShareInstitutions.js';
 import { useViewNavigation } from '../hooks/useViewNavigation.js';
 
@@ -39,6 +40,12 @@ export function FavoritesScreen() {
   const { openView, openTab } = useViewNavigation();
   const { sections, institutions } = useFavoriteSections();
   const shareInstitutions = useShareInstitutions();
+  const hasLargeText = useHasLargeText();
+  const compareButtonProps = {
+    label: t('compare.open'),
+    isDisabled: institutions.length < MIN_COMPARED_COUNT,
+    onPress: () => openView('compare'),
+  };
 
   if (sections.length === 0) {
     return (
@@ -63,12 +70,11 @@ export function FavoritesScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('tabs.favorites')}>
-        <TextButton
-          title={t('compare.open')}
-          isInBar
-          isDisabled={institutions.length < MIN_COMPARED_COUNT}
-          onPress={() => openView('compare')}
-        />
+        {hasLargeText ? (
+          <IconButton icon="git-compare-outline" {...compareButtonProps} />
+        ) : (
+          <TextButton title={t('compare.open')} {...compareButtonProps} />
+        )}
         <IconButton
           icon="share-outline"
           label={t('favorites.shareList')}

@@ -38,7 +38,6 @@ export function LicensesScreen() {
       <ScreenHeader title={t('licenses.title')} />
       <FlatList
         data={licenses}
-        keyExtractor={({ name }) => name}
         renderItem={({ item }) => <LicenseRow {...item} />}
         ListHeaderComponent={<Footnote>{t('licenses.introduction')}</Footnote>}
         contentContainerStyle={SCROLL_CONTENT_STYLE}

@@ -14,6 +14,7 @@ import { ResultList } from '../components/search/ResultList.jsx';
 import { ResultToolbar } from '../components/search/ResultToolbar.jsx';
 import { SearchField } from '../components/search/SearchField.jsx';
 import { useAccessibilityPreferences } from '../context/AccessibilityProvider.jsx';
+import { useAppStore } from '../context/StoresContext.js';
 import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { useSearchResults } from '../hooks/useSearchResults.js';
@@ -27,6 +28,7 @@ export function SearchScreen({ kind, initialQuery = '' }) {
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const search = { kind, query, filters };
   const results = useSearchResults(search);
+  const isDatasetReady = useAppStore('dataset', ({ status }) => status === 'ready');
   const hasFilters = kind !== 'center';
   const updateFilters = (changedFilters) => setFilters({ ...filters, ...changedFilters });
   const openNearby = () => openView('nearby', { kind, filters });
@@ -66,7 +68,7 @@ export function SearchScreen({ kind, initialQuery = '' }) {
   return (
     <Screen>
       <ScreenHeader title={t(`kinds.${kind}.title`)}>
-        {!isMapButtonFloating && (
+        {isDatasetReady && !isMapButtonFloating && (
           <IconButton icon="map-outline" label={t('actions.map')} onPress={openNearby} />
         )}
       </ScreenHeader>

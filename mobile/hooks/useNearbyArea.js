@@ -2,12 +2,12 @@ import { getRegion, SEOUL_REGION_CODE } from '@baeumgil/core';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useAppStore } from '../context/StoresContext.js';
-import { findAreaCenter } from '../helpers/findAreaCenter.js';
+import { findDistrictPoint } from '../helpers/findDistrictPoint.js';
 import { useSearchIndex } from './useSearchIndex.js';
 
 /**
- * Holds the searched circle, `area`. Until `selectCenter` moves it, its center is the area chosen
- * in `filters`, else the user's position, else the capital of the home region.
+ * Holds the searched circle, `area`. Until `selectCenter` moves it, its center is the district in
+ * `filters`, else the user's position, else the capital of the filtered region or the home region.
  */
 export function useNearbyArea(filters) {
   const { institutions } = useSearchIndex();
@@ -15,9 +15,10 @@ export function useNearbyArea(filters) {
   const { position, requestLocationForNearby, refreshPosition } = useAppStore('location');
   // Wrapped in an object so that repeating a choice gives a new `area`, which moves the camera.
   const [centerChoice, setCenterChoice] = useState(() => ({
-    point: filters.region && findAreaCenter(institutions, filters),
+    point: filters.district && findDistrictPoint(institutions, filters),
+    isFilteredDistrict: filters.district !== null,
   }));
-  const capital = getRegion(homeRegion ?? SEOUL_REGION_CODE).capital;
+  const capital = getRegion(filters.region ?? homeRegion ?? SEOUL_REGION_CODE).capital;
   const { lat, lon } = centerChoice.point ?? position ?? capital;
 
   useEffect(() => {
@@ -25,7 +26,11 @@ export function useNearbyArea(filters) {
   }, [requestLocationForNearby]);
 
   const area = useMemo(
-    () => ({ center: centerChoice.point ?? { lat, lon }, radiusKm }),
+    () => ({
+      center: centerChoice.point ?? { lat, lon },
+      radiusKm,
+      isFilteredDistrict: centerChoice.isFilteredDistrict,
+    }),
     [centerChoice, lat, lon, radiusKm],
   );
 

@@ -1,40 +1,38 @@
-import { useMemo, useState } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { calculateMapLayout, fitCamera, widenToPoint } from '../helpers/nearbyCamera.js';
-import { useHasLargeText } from './useHasLargeText.js';
+import { fitCamera, widenToPoint } from '../helpers/nearbyCamera.js';
 
 /**
- * Returns a `camera` that fits `area` and its `results` until `panTo` moves it. `viewport` is the
- * last reported one, and `hasUserMoved` tells of a drag or pinch. A new `area` resets all three.
+ * Returns a `camera` that fits `area` and its `results` into `uncoveredSize`, until the user moves
+ * the map (`hasUserMoved`) or selects a point. `viewport` is the last reported one. A new `area`
+ * resets all three.
  */
-export function useNearbyCamera({ area, results: { isRadiusEmpty, located }, hasSelection }) {
-  const screen = { frame: useSafeAreaFrame(), insets: useSafeAreaInsets() };
-  const hasFullPanel = useHasLargeText() || isRadiusEmpty;
+export function useNearbyCamera({ area, results, selectedPoint, uncoveredSize }) {
   const [lastMoves, setLastMoves] = useState(null);
-  const { viewport, hasUserMoved, pannedCamera } = lastMoves?.area === area ? lastMoves : {};
+  const moves = lastMoves?.area === area ? lastMoves : { area };
+  const { viewport, hasUserMoved } = moves;
 
-  // Selecting a marker changes only the padding; it must not change the fitted zoom.
-  const { diameter } = calculateMapLayout({ ...screen, hasFullPanel });
-  const { padding } = calculateMapLayout({ ...screen, hasFullPanel: hasFullPanel || hasSelection });
-  const outlyingPoint = isRadiusEmpty ? located.at(-1) : undefined;
-  const fittedCamera = useMemo(() => {
-    const circle = outlyingPoint ? widenToPoint(area, outlyingPoint) : area;
-    return fitCamera({ ...circle, diameter });
-  }, [area, outlyingPoint, diameter]);
+  const outlyingPoint = results.isRadiusEmpty ? results.located.at(-1) : undefined;
+  const fittedCamera = useMemo(
+    () => fitCamera(outlyingPoint ? widenToPoint(area, outlyingPoint) : area, uncoveredSize),
+    [area, outlyingPoint, uncoveredSize],
+  );
+  const camera = moves.lockedCamera ?? fittedCamera;
 
-  return {
-    camera: pannedCamera ?? fittedCamera,
-    padding,
-    viewport,
-    hasUserMoved,
-    recordViewport(newViewport) {
-      const isUserMove = hasUserMoved || newViewport.isUserInteraction;
-      setLastMoves({ area, pannedCamera, viewport: newViewport, hasUserMoved: isUserMove });
-    },
-    panTo({ lat, lon }) {
-      const camera = { center: { lat, lon }, zoom: (viewport ?? fittedCamera).zoom };
-      setLastMoves({ area, viewport, hasUserMoved, pannedCamera: camera });
-    },
-  };
+  const panTo = useEffectEvent(({ lat, lon }) => {
+    const { zoom } = viewport ?? camera;
+    setLastMoves({ ...moves, lockedCamera: { center: { lat, lon }, zoom } });
+  });
+
+  // Runs again once the point's sheet has been measured, so that the sheet never covers the point.
+  useEffect(() => {
+    if (selectedPoint) panTo(selectedPoint);
+  }, [selectedPoint, uncoveredSize]);
+
+  function recordViewport(newViewport) {
+    const userMove = newViewport.isUserInteraction && { hasUserMoved: true, lockedCamera: camera };
+    setLastMoves({ ...moves, ...userMove, viewport: newViewport });
+  }
+
+  return { camera, viewport, hasUserMoved, recordViewport };
 }

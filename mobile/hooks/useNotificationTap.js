@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAppStore, useStores } from '../context/StoresContext.js';
 
@@ -10,6 +11,7 @@ export function useNotificationTap(tabNavigationRef, isNavigatorReady) {
   useEffect(() => {
     if (!tappedNoticeId || !isNavigatorReady) return;
     stores.alerts.getState().clearTappedNotice();
+    Keyboard.dismiss();
     stores.navigation.getState().pushView('find', 'notice', { noticeId: tappedNoticeId });
     tabNavigationRef.navigate('find');
   }, [tappedNoticeId, isNavigatorReady, stores, tabNavigationRef]);

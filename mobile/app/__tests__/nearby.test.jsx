@@ -114,6 +114,27 @@ test('the sheet calls the institution of the pin', async () => {
   expect(linkingService.openDialer).toHaveBeenCalledWith('025550101');
 });
 
+test('a radius change closes the sheet of a pin', async () => {
+  await renderNearbySchools([NEAR_SCHOOL]);
+  await pressControl('한빛학교');
+
+  await pressControl('5 km radius', 'radio');
+
+  expect(queryControl('Details')).toBeNull();
+});
+
+test('a layout change after a pan does not move the camera', async () => {
+  await renderNearbySchools([NEAR_SCHOOL]);
+  moveMap({ south: 37.58, north: 37.64 });
+  const { camera } = getMap().props;
+
+  fireEvent(screen.getByTestId('uncovered-map'), 'layout', {
+    nativeEvent: { layout: { y: 200, width: 390, height: 300 } },
+  });
+
+  expect(getMap().props.camera).toBe(camera);
+});
+
 test('a selected pin moves to the map center', async () => {
   await renderNearbySchools([NEAR_SCHOOL]);
 

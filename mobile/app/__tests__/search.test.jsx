@@ -8,7 +8,7 @@ import {
   renderApp,
   renderAppWithServices,
 } from '../../test/renderApp.jsx';
-import { enterQuery, listResultNames, pressControl } from '../../test/userActions.js';
+import { enterQuery, listResultNames, pressControl, queryControl } from '../../test/userActions.js';
 
 function buildNumberedSchools(count) {
   return Array.from({ length: count }, (_, index) =>
@@ -161,6 +161,16 @@ test('shows skeleton rows while the first download runs', async () => {
   await pressControl('Special Schools');
 
   expect(screen.getByRole('progressbar', { name: 'Loading institution data' })).toBeVisible();
+});
+
+test('offers no map while the first download runs', async () => {
+  const services = createFakeServices();
+  services.apiClient.downloadDataset.mockReturnValue(new Promise(() => {}));
+  await renderAppWithServices(services);
+
+  await pressControl('Special Schools');
+
+  expect(queryControl('Map')).toBeNull();
 });
 
 test('searches the cached dataset after an offline relaunch', async () => {

@@ -68,6 +68,6 @@ export function ActionTiles({ institution, onOpenMap }) {
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch', rowGap: 8 },
   tile: { flexGrow: 1, minWidth: '21%' },
-  halfWidthTile: { minWidth: '45%' },
+  halfWidthTile: { minWidth: '48%' },
   content: { alignItems: 'center', gap: 4, paddingHorizontal: 2, paddingVertical: 10 },
 });

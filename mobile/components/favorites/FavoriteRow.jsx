@@ -97,5 +97,5 @@ export function FavoriteRow({ favorite, institution }) {
 
 const styles = StyleSheet.create({
   snapshotCard: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
-  snapshotRow: { flex: 1, paddingRight: 0 },
+  snapshotRow: { flex: 1, paddingRight: 12 },
 });

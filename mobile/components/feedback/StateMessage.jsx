@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography.js';
 import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { AppText } from '../common/AppText.jsx';
 import { Button } from '../common/Button.jsx';
@@ -18,8 +17,8 @@ export function StateMessage({ icon, badgeIcon, title, description, action, isCo
       <View style={styles.text}>
         <AppText
           role="heading"
-          variant="title"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          variant={hasLargeText ? 'headline' : 'title'}
+          weight="bold"
           style={styles.centered}
         >
           {title}

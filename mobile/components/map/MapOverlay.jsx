@@ -7,12 +7,12 @@ import { MapAttribution } from './MapAttribution.jsx';
  * Lays controls over a full-screen map: `children` at the top, then the attribution, `cornerButton`
  * and `panel` at the bottom. Touches between them reach the map.
  */
-export function MapOverlay({ cornerButton, panel, children }) {
+export function MapOverlay({ cornerButton, panel, onLayout, onUncoveredLayout, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.overlay, { paddingTop: insets.top }]}>
+    <View onLayout={onLayout} style={[styles.overlay, { paddingTop: insets.top }]}>
       <View style={styles.top}>{children}</View>
-      <View style={styles.bottom}>
+      <View testID="uncovered-map" onLayout={onUncoveredLayout} style={styles.uncovered}>
         <MapAttribution />
         {cornerButton}
       </View>
@@ -24,14 +24,14 @@ export function MapOverlay({ cornerButton, panel, children }) {
 const styles = StyleSheet.create({
   overlay: { flex: 1, pointerEvents: 'box-none' },
   top: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 16,
     paddingTop: 8,
     pointerEvents: 'box-none',
   },
-  bottom: {
+  uncovered: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',

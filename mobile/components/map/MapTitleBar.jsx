@@ -13,7 +13,12 @@ export function MapTitleBar({ title, children }) {
     <View style={styles.row}>
       <View style={styles.pill}>
         <BackButton />
-        <Heading variant="headline" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Heading
+          variant="headline"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </Heading>
       </View>

@@ -22,7 +22,7 @@ export function NearbyList({ kind, filters, nearbyArea, results, hasMapFailed, o
       <RadiusControl selectedRadiusKm={area.radiusKm} onSelect={selectRadius} />
       {hasMapFailed && <Banner icon="map-outline" message={t('nearby.mapFailed')} />}
       <LocationBanner />
-      <ResultSummary kind={kind} filters={filters} radiusKm={area.radiusKm} results={results} />
+      <ResultSummary kind={kind} filters={filters} area={area} results={results} />
     </View>
   );
 

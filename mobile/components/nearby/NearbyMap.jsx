@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createMarker, getMarkerId, groupPins } from '../../helpers/markers.js';
 import { useNearbyCamera } from '../../hooks/useNearbyCamera.js';
+import { useUncoveredArea } from '../../hooks/useUncoveredArea.js';
 import { IconButton } from '../common/IconButton.jsx';
 import { MapOverlay } from '../map/MapOverlay.jsx';
 import { MapTitleBar } from '../map/MapTitleBar.jsx';
@@ -22,10 +23,12 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
     (institution) => getMarkerId(institution) === selectedMarkerId,
   );
   const hasSelection = selectedInstitutions.length > 0;
-  const { camera, padding, viewport, hasUserMoved, recordViewport, panTo } = useNearbyCamera({
+  const uncoveredArea = useUncoveredArea();
+  const { camera, viewport, hasUserMoved, recordViewport } = useNearbyCamera({
     area,
     results,
-    hasSelection,
+    selectedPoint: selectedInstitutions[0],
+    uncoveredSize: uncoveredArea.size,
   });
 
   const bounds = viewport?.bounds;
@@ -35,16 +38,15 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
   );
   const markers = useMemo(() => pinGroups.map(createMarker), [pinGroups]);
 
-  /** Centers the marker, which its sheet could otherwise cover. */
-  function selectMarker(markerId) {
-    setSelectedMarkerId(markerId);
-    const marker = markers.find(({ id }) => id === markerId);
-    if (marker) panTo(marker);
-  }
-
   function selectRadiusAtViewport(radiusKm) {
+    clearSelection();
     if (hasUserMoved) selectCenter(viewport.center);
     selectRadius(radiusKm);
+  }
+
+  function showUserPosition() {
+    clearSelection();
+    centerOnUser();
   }
 
   const panel = hasSelection ? (
@@ -56,7 +58,7 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
   ) : (
     <OverviewPanel
       kind={kind}
-      radiusKm={area.radiusKm}
+      area={area}
       results={results}
       isTruncated={isTruncated}
       filters={filters}
@@ -68,7 +70,7 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
       color="onPrimary"
       backgroundColor="secondary"
       label={t('nearby.locate')}
-      onPress={centerOnUser}
+      onPress={showUserPosition}
     />
   );
 
@@ -76,17 +78,17 @@ export function NearbyMap({ kind, filters, nearbyArea, results, onShowList, onLo
     <>
       <ThemedMap
         camera={camera}
-        padding={padding}
+        padding={uncoveredArea.padding}
         markers={markers}
         selectedMarkerId={selectedMarkerId}
         radiusCircle={area}
         userPosition={position}
-        onMarkerPress={selectMarker}
+        onMarkerPress={setSelectedMarkerId}
         onBackgroundPress={clearSelection}
         onViewportChange={recordViewport}
         onLoadError={onLoadError}
       />
-      <MapOverlay cornerButton={locateButton} panel={panel}>
+      <MapOverlay cornerButton={locateButton} panel={panel} {...uncoveredArea.overlayProps}>
         <MapTitleBar title={t(`kinds.${kind}.nearbyTitle`)}>
           <IconButton
             icon="list"

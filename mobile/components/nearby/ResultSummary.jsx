@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listDisabilityTypeNames, listLevelNames } from '../../helpers/filterText.js';
+import {
+  formatAreaFilter,
+  listDisabilityTypeNames,
+  listLevelNames,
+} from '../../helpers/filterText.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { AppText } from '../common/AppText.jsx';
 import { Tag } from '../common/Tag.jsx';
@@ -20,10 +24,17 @@ function getHintKey({ isRadiusEmpty, located }) {
 }
 
 /** Says how many institutions the radius holds, under which filters, and which have no pin. */
-export function ResultSummary({ kind, filters, radiusKm, results, children }) {
+export function ResultSummary({ kind, filters, area, results, children }) {
   const { t } = useTranslation();
-  const title = t(getTitleKey(kind, results), { radiusKm, count: results.located.length });
-  const hintKeys = [getHintKey(results), results.hasUnconfirmedMatch && 'nearby.unconfirmedHint'];
+  const title = t(getTitleKey(kind, results), {
+    radiusKm: area.radiusKm,
+    count: results.located.length,
+  });
+  const hintKeys = [
+    area.isFilteredDistrict && 'nearby.districtHint',
+    getHintKey(results),
+    results.hasUnconfirmedMatch && 'nearby.unconfirmedHint',
+  ];
   const filterNames = [...listDisabilityTypeNames(t, filters), ...listLevelNames(t, filters)];
   useAnnouncement(title);
 
@@ -39,7 +50,7 @@ export function ResultSummary({ kind, filters, radiusKm, results, children }) {
       </WrappingRow>
       {hintKeys.filter(Boolean).map((hintKey) => (
         <AppText key={hintKey} variant="subtitle" color="textSecondary">
-          {t(hintKey)}
+          {t(hintKey, { area: formatAreaFilter(t, filters) })}
         </AppText>
       ))}
       {children}

@@ -1,8 +1,8 @@
 import { getRegion, hasCoordinates } from '@baeumgil/core';
 import meanBy from 'lodash/meanBy.js';
 
-/** Returns the mean point of a district's `institutions`, or without one the region's capital. */
-export function findAreaCenter(institutions, { region, district }) {
+/** Returns the mean point of a district's `institutions`, or if none has one, the region's capital. */
+export function findDistrictPoint(institutions, { region, district }) {
   const points = institutions.filter(
     (institution) =>
       institution.region === region &&
