@@ -35,7 +35,7 @@ export function listDisabilityAreaNames(t, { disabilityAreas }) {
 }
 
 /** Returns what distinguishes an institution within its kind: its category and disability areas. */
-export function listTraits(t, institution) {
+function listTraits(t, institution) {
   const category = institution.kind === 'school' ? null : formatCategory(t, institution);
   return [category, ...listDisabilityAreaNames(t, institution)].filter(Boolean);
 }

@@ -2,7 +2,7 @@ import { KOREA_BOUNDS } from '@baeumgil/core';
 import { ZOOM_LIMITS } from '@baeumgil/mobile/services/map/camera.js';
 
 /** Deeper zooms magnify these tiles; each further level would about double the asset. */
-export const MAX_TILE_ZOOM = 12;
+const MAX_TILE_ZOOM = 12;
 
 function toTileColumn(lon, zoom) {
   return Math.floor(((lon + 180) / 360) * 2 ** zoom);
