@@ -33,7 +33,7 @@ export const InstitutionRow = memo(function InstitutionRow({ institution, query 
       <Touchable label={label} onPress={() => openDetails(institution)} style={styles.row}>
         <HighlightedName name={institution.name} query={query} style={styles.name} />
         <LocationLine institution={institution} addressText={addressText} />
-        <InstitutionTags institution={institution} />
+        <InstitutionTags kind={institution.kind} traits={traits} facts={facts} />
       </Touchable>
       <FavoriteStar institution={institution} style={styles.star} />
     </Card>

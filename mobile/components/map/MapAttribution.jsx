@@ -6,11 +6,11 @@ import { useServices } from '../../context/ServicesContext.js';
 import { AppText } from '../common/AppText.jsx';
 
 /** The map data's credit. It has a fixed size so that it never hides the map; About repeats it. */
-export function MapAttribution({ style }) {
+export function MapAttribution() {
   const { mapAttribution } = useServices();
   const styles = useThemedStyles(createStyles);
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <AppText color="textSecondary" maxFontSizeMultiplier={1} style={styles.text}>
         {mapAttribution}
       </AppText>

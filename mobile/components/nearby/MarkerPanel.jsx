@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography.js';
 import { FocusScope } from '../../context/FocusScope.jsx';
-import { formatShortAddress } from '../../helpers/institutionText.js';
+import { formatShortAddress, listTagTexts } from '../../helpers/institutionText.js';
 import { useBackOverride } from '../../hooks/useBackOverride.js';
 import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { Heading } from '../common/Heading.jsx';
@@ -17,6 +17,7 @@ import { MapPanel } from '../map/MapPanel.jsx';
 import { InstitutionLinks } from './InstitutionLinks.jsx';
 
 function InstitutionPreview({ institution }) {
+  const { t } = useTranslation();
   // Large text makes the sheet scroll, so the actions come first.
   const hasLargeText = useHasLargeText();
   const actions = <InstitutionActions institution={institution} mainAction="details" />;
@@ -24,7 +25,7 @@ function InstitutionPreview({ institution }) {
     <>
       {hasLargeText && actions}
       <LocationLine institution={institution} addressText={formatShortAddress(institution)} />
-      <InstitutionTags institution={institution} />
+      <InstitutionTags kind={institution.kind} {...listTagTexts(t, institution)} />
       {!hasLargeText && actions}
     </>
   );
