@@ -55,7 +55,8 @@ const getLabel = ({ props }) => props.accessibilityLabel ?? props['aria-label'];
 
 function isSmallTarget({ type, props }) {
   const { minWidth, minHeight } = StyleSheet.flatten(props.style);
-  return type !== 'TextInput' && !(minWidth >= MIN_TARGET_SIZE && minHeight >= MIN_TARGET_SIZE);
+  if (type === 'TextInput') return !(props.multiline || minHeight >= MIN_TARGET_SIZE);
+  return !(minWidth >= MIN_TARGET_SIZE && minHeight >= MIN_TARGET_SIZE);
 }
 
 describe.each(Object.entries(ROUTES))('every control of %s', (_screenName, route) => {
@@ -69,8 +70,18 @@ describe.each(Object.entries(ROUTES))('every control of %s', (_screenName, route
   });
 
   test('has a name', () => {
-    expect.hasAssertions();
-    for (const control of listControls()) expect(getLabel(control)).toMatch(/\S/);
+    const controls = listControls();
+
+    expect(controls.length).toBeGreaterThan(3);
+    for (const control of controls) expect(getLabel(control)).toMatch(/\S/);
+  });
+
+  test('has a role', () => {
+    const controlsWithoutRole = listControls().filter(
+      ({ type, props }) => type !== 'TextInput' && !props.role,
+    );
+
+    expect(controlsWithoutRole.map(getLabel)).toEqual([]);
   });
 
   test('has a 48 pt target', () => {

@@ -65,17 +65,27 @@ test('a second tap on the tab returns to its root view', async () => {
   expect(getViewTitle()).toHaveTextContent('Baeumgil');
 });
 
-test('the tab bar gives its space to the content while the keyboard is open', async () => {
-  await renderApp();
+describe('with the keyboard open', () => {
+  const hideKeyboard = () => act(async () => DeviceEventEmitter.emit('keyboardDidHide'));
 
-  await act(async () =>
-    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }),
-  );
-  const tabWithKeyboard = screen.queryByLabelText('Settings');
-  await act(async () => DeviceEventEmitter.emit('keyboardDidHide'));
+  beforeEach(async () => {
+    await renderApp();
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }),
+    );
+  });
 
-  expect(tabWithKeyboard).toBeNull();
-  expect(screen.getByLabelText('Settings')).toBeVisible();
+  afterEach(hideKeyboard);
+
+  test('the tab bar is hidden', () => {
+    expect(screen.queryByLabelText('Settings')).toBeNull();
+  });
+
+  test('the tab bar returns when the keyboard closes', async () => {
+    await hideKeyboard();
+
+    expect(screen.getByLabelText('Settings')).toBeVisible();
+  });
 });
 
 test('a render error shows a message whose button returns to Home', async () => {
