@@ -16,6 +16,9 @@ test('favorites', async ({ app, launchApp, captureState }) => {
   await captureState('compare-two');
   await app.tapControl(LONG_CLASS_NAME, 'checkbox');
   await captureState('compare-three');
+  await app.tapControl(LONG_CLASS_NAME, 'checkbox');
+  await app.tapControl(SCHOOL_NAME, 'checkbox');
+  await captureState('compare-too-few');
   await app.goBack();
   await app.swipeLeft(app.getControl(SCHOOL_NAME), 110);
   await captureState('favorites-swiped');

@@ -67,6 +67,8 @@ test('school details', async ({ app, page, launchApp, captureState }) => {
   await captureState('details-school');
   await app.tapControl(app.t('note.title'));
   await captureState('note');
+  await page.getByRole('textbox').fill('상담 메모 '.repeat(400));
+  await captureState('note-too-long');
   await app.goBack();
   await page.getByText(app.t('districtCenters.hint')).scrollIntoViewIfNeeded();
   await captureState('details-scrolled');
@@ -99,4 +101,24 @@ test('guide', async ({ app, launchApp, captureState }) => {
   await app.tapControl(app.t('regions.11'), 'radio');
   await app.tapControl('종로구', 'radio');
   await captureState('guide-center');
+});
+
+test('details without a map', async ({ app, page, launchApp, captureState }) => {
+  await page.route('**/map/**', (route) => route.abort());
+  await launchApp({ settings: { locationEnabled: true } });
+  await app.openSearch('school');
+  await app.tapControl(SCHOOL_NAME);
+  await captureState('details-cover-failed');
+  await app.tapControl(app.t('actions.map'));
+  await captureState('details-map-failed');
+});
+
+test('render error', async ({ app, page, launchApp, captureState }) => {
+  await launchApp();
+  await app.openSearch('school');
+  // Makes the highlighting of a result row throw while it renders.
+  await page.evaluate(() => delete String.prototype.matchAll);
+  await app.enterQuery('학교');
+  await app.getControl(app.t('renderError.restart')).waitFor();
+  await captureState('render-error');
 });

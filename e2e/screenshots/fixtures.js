@@ -35,7 +35,7 @@ export const test = serverTest.extend({
   /** `captureState(name)` writes build/screenshots/<project>/<light and dark>/<name>.png. */
   async captureState({ page }, use, { project }) {
     await use(async (name) => {
-      await page.getByRole('tablist', { includeHidden: true }).waitFor();
+      await page.getByRole('heading').first().waitFor();
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_DELAY_MS);

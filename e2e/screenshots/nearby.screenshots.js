@@ -46,6 +46,14 @@ test('location denied', async ({ app, context, launchApp, captureState }) => {
   await captureState('nearby-denied');
 });
 
+test('position outside Korea', async ({ app, context, launchApp, captureState }) => {
+  await context.setGeolocation({ latitude: 48.85, longitude: 2.35 });
+  await launchApp();
+  await app.openNearby('center');
+  await app.waitForMap();
+  await captureState('nearby-outside-korea');
+});
+
 test('map failure', async ({ app, page, launchApp, captureState }) => {
   await page.route('**/map/**', (route) => route.abort());
   await launchApp();

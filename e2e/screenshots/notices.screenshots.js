@@ -43,3 +43,22 @@ test('notices', async ({ app, runOperator, launchApp, captureState }) => {
   await app.tapControl(CENTER_TITLE);
   await captureState('notice-center');
 });
+
+test('retracted notice', async ({ app, page, runOperator, launchApp, captureState }) => {
+  const { target, title, body } = NOTICES.at(-1);
+  const output = await runOperator([
+    'notice',
+    'publish',
+    ...target,
+    '--title',
+    title,
+    '--body',
+    body,
+  ]);
+  await launchApp({ settings: { homeRegion: '11', pushNoticesEnabled: true } });
+  await app.tapControl(app.t('notices.titleWithUnreadCount', { count: 1 }));
+  await app.tapControl(title);
+  await runOperator(['notice', 'retract', output.match(/Published (\S+)/)[1]]);
+  await page.getByText(app.t('notices.missingTitle')).waitFor();
+  await captureState('notice-retracted');
+});
