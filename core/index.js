@@ -9,7 +9,12 @@ export * from './regions.js';
 export * from './topics.js';
 
 export { buildResultSections } from './search/buildResultSections.js';
-export { EMPTY_FILTERS, filterInstitutions, isUnconfirmedMatch } from './search/filters.js';
+export {
+  EMPTY_FILTERS,
+  filterInstitutions,
+  hasActiveFilter,
+  isUnconfirmedMatch,
+} from './search/filters.js';
 export { findHighlightRanges } from './search/findHighlightRanges.js';
 export { findMatchGroups, groupHostedMatches } from './search/matchGroups.js';
 export { MAX_QUERY_LENGTH } from './search/normalizeText.js';

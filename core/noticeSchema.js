@@ -18,3 +18,8 @@ export const noticeFeedSchema = z.object({
   retractedIds: z.array(z.string()),
   nextCursor: z.string(),
 });
+
+/** A page of the feed with neither notices nor retractions means that the reader has caught up. */
+export function hasFeedEntries({ notices, retractedIds }) {
+  return notices.length > 0 || retractedIds.length > 0;
+}

@@ -37,3 +37,8 @@ const regionsByCode = new Map(REGIONS.map((region) => [region.code, region]));
 export function getRegion(code) {
   return regionsByCode.get(code);
 }
+
+/** Returns the region and district, such as "서울 종로구". */
+export function formatArea({ region, district }) {
+  return [getRegion(region).shortName, district].filter(Boolean).join(' ');
+}

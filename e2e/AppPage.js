@@ -1,10 +1,10 @@
 import { calculateCircleDiameter } from '@baeumgil/mobile/helpers/nearbyCamera.js';
 import { createI18n } from '@baeumgil/mobile/locales/createI18n.js';
+import { PIN_SIZES } from '@baeumgil/mobile/services/map/pins.js';
 import { expect } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp.js';
 
 const DEFAULT_RADIUS_KM = 3;
-const PIN_HEAD_OFFSET = 21;
 
 /** Drives the app in the browser preview. `t` translates into the language of the page. */
 export class AppPage {
@@ -66,7 +66,7 @@ export class AppPage {
     const northOffset = (northKm * calculateCircleDiameter(box)) / 2 / DEFAULT_RADIUS_KM;
     await this.page.touchscreen.tap(
       box.x + box.width / 2,
-      box.y + box.height / 2 - northOffset - PIN_HEAD_OFFSET,
+      box.y + box.height / 2 - northOffset - PIN_SIZES.normal.headOffset,
     );
   }
 

@@ -1,7 +1,6 @@
-import { getRegion } from '@baeumgil/core';
+import { formatArea } from '@baeumgil/core';
 
 /** Formats an institution as "id  name (region district)", because names alone repeat. */
 export function formatInstitution({ id, name, region, district }) {
-  const area = [getRegion(region).shortName, district].filter(Boolean).join(' ');
-  return `${id}  ${name} (${area})`;
+  return `${id}  ${name} (${formatArea({ region, district })})`;
 }

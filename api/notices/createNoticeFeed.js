@@ -1,12 +1,9 @@
+import { hasFeedEntries } from '@baeumgil/core';
 import memoize from 'lodash/memoize.js';
 
 import { coalesceCalls } from '../coalesceCalls.js';
 import { listNoticeEvents } from '../repositories/noticeRepository.js';
 import { createNoticeLog } from './createNoticeLog.js';
-
-function hasEntries(page) {
-  return page.notices.length > 0 || page.retractedIds.length > 0;
-}
 
 /**
  * Answers polls from an in-memory log, so that a waiting poll holds no database connection and a
@@ -56,7 +53,7 @@ export function createNoticeFeed({ pool, isListening }) {
     );
     for (const poll of waitingPolls) {
       const page = readSharedPage(poll);
-      if (hasEntries(page)) answerPoll(poll, page);
+      if (hasFeedEntries(page)) answerPoll(poll, page);
       else poll.cursor = page.nextCursor;
     }
   });
@@ -77,7 +74,7 @@ export function createNoticeFeed({ pool, isListening }) {
     startPoll({ topics, cursor, timeoutSeconds }, onPage) {
       const page = log.readPage({ topics, cursor });
       const poll = { topics, cursor: page.nextCursor, onPage, timer: undefined };
-      if (hasEntries(page) || timeoutSeconds === 0 || isClosed) {
+      if (hasFeedEntries(page) || timeoutSeconds === 0 || isClosed) {
         answerPoll(poll, page);
       } else {
         poll.timer = setTimeout(() => answerPoll(poll), timeoutSeconds * 1000);

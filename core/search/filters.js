@@ -6,6 +6,10 @@ export const EMPTY_FILTERS = {
   shouldIncludeUnconfirmedSchools: false,
 };
 
+export function hasActiveFilter({ disabilityTypes, levels, region, district }) {
+  return disabilityTypes.length > 0 || levels.length > 0 || Boolean(region || district);
+}
+
 /** True if a disability type is chosen and the school or class publishes none. */
 export function isUnconfirmedMatch({ kind, disabilityAreas }, { disabilityTypes }) {
   return disabilityTypes.length > 0 && kind !== 'center' && disabilityAreas.length === 0;
@@ -24,10 +28,10 @@ function matchesDisabilityTypes(institution, filters) {
 
 /** Returns the institutions that pass every filter, in order. `levels` applies to classes only. */
 export function filterInstitutions(institutions, filters) {
-  const { disabilityTypes, levels, region, district } = filters;
-  if (disabilityTypes.length === 0 && levels.length === 0 && !region && !district) {
+  if (!hasActiveFilter(filters)) {
     return institutions;
   }
+  const { levels, region, district } = filters;
   return institutions.filter(
     (institution) =>
       (!region || institution.region === region) &&

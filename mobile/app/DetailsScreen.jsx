@@ -1,4 +1,4 @@
-import { getInstitution } from '@baeumgil/core';
+import { formatArea, getInstitution } from '@baeumgil/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -22,7 +22,7 @@ import { RADII, SCREEN_MARGIN, SCROLL_CONTENT_STYLE } from '../constants/layout.
 import { useThemedStyles } from '../context/AppearanceProvider.jsx';
 import { formatDate } from '../helpers/dateText.js';
 import { formatField, listFieldNames } from '../helpers/institutionFields.js';
-import { formatArea, formatOwnership } from '../helpers/institutionText.js';
+import { formatOwnership } from '../helpers/institutionText.js';
 import { joinVisibleParts } from '../helpers/joinParts.js';
 import { useSearchIndex } from '../hooks/useSearchIndex.js';
 import { useViewNavigation } from '../hooks/useViewNavigation.js';

@@ -25,3 +25,6 @@ export const SCROLL_CONTENT_STYLE = {
 };
 
 export const TRANSITION_DURATION_MS = 250;
+
+/** The width of the whole world on the map at zoom 0, in points. */
+export const MAP_TILE_SIZE = 512;

@@ -1,7 +1,3 @@
-export function hasActiveFilter({ disabilityTypes, levels, region }) {
-  return disabilityTypes.length > 0 || levels.length > 0 || region !== null;
-}
-
 export function listLevelNames(t, { levels }) {
   return levels.map((level) => t(`categories.${level}`));
 }

@@ -1,14 +1,9 @@
-import { CENTER_CATEGORIES, getRegion, SCHOOL_LEVELS } from '@baeumgil/core';
+import { CENTER_CATEGORIES, formatArea, SCHOOL_LEVELS } from '@baeumgil/core';
 
 import { joinVisibleParts } from './joinParts.js';
 
 const TRANSLATED_CATEGORIES = [...SCHOOL_LEVELS, ...CENTER_CATEGORIES];
 const LOCALITY_PATTERN = /\s([^\s(]+[읍면동로길])(?=[\s\d]|$)/;
-
-/** Returns the region and district, such as "서울 종로구". */
-export function formatArea({ region, district }) {
-  return [getRegion(region).shortName, district].filter(Boolean).join(' ');
-}
 
 /** Returns the area and the town or road, such as "서울 종로구 필운대로". */
 export function formatShortAddress(institution) {

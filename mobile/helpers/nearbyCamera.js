@@ -1,9 +1,8 @@
 import { calculateDistanceMeters } from '@baeumgil/core';
 
-import { SCREEN_MARGIN } from '../constants/layout.js';
+import { MAP_TILE_SIZE, SCREEN_MARGIN } from '../constants/layout.js';
 
 const EQUATOR_LENGTH_KM = 40075;
-const TILE_SIZE_POINTS = 512;
 
 // With large text on a small phone, the circle runs under the controls rather than shrinking further.
 const MIN_CIRCLE_DIAMETER = 140;
@@ -23,7 +22,7 @@ export function calculateCircleDiameter({ width, height }) {
 export function fitCamera({ center, radiusKm }, uncoveredSize) {
   const parallelLengthKm = EQUATOR_LENGTH_KM * Math.cos((center.lat * Math.PI) / 180);
   const pointsPerKm = calculateCircleDiameter(uncoveredSize) / 2 / radiusKm;
-  return { center, zoom: Math.log2((pointsPerKm * parallelLengthKm) / TILE_SIZE_POINTS) };
+  return { center, zoom: Math.log2((pointsPerKm * parallelLengthKm) / MAP_TILE_SIZE) };
 }
 
 /** Returns the circle widened to show `point`, which lies outside it. */

@@ -1,9 +1,9 @@
+import { hasActiveFilter } from '@baeumgil/core';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CARD_GAP, SCROLL_CONTENT_STYLE } from '../../constants/layout.js';
-import { hasActiveFilter } from '../../helpers/filterText.js';
 import { buildResultItems } from '../../helpers/resultItems.js';
 import { Button } from '../common/Button.jsx';
 import { TextButton } from '../common/TextButton.jsx';

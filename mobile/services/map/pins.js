@@ -1,5 +1,7 @@
 import minBy from 'lodash/minBy.js';
 
+import { MAP_TILE_SIZE } from '../../constants/layout.js';
+
 /** In points. `headOffset` is the distance from the tip up to the centre of the head. */
 export const PIN_SIZES = {
   normal: { headRadius: 15, headOffset: 21 },
@@ -15,9 +17,6 @@ export const PIN_IMAGE_SCALE = 3;
 /** Gives each marker a 56 pt tap target. */
 const TAP_RADIUS = 28;
 
-/** Width of the world at zoom 0, in points. */
-const TILE_SIZE = 512;
-
 export function getPinImageName({ paletteName, kind, sizeName, hasIcon }) {
   return [paletteName, kind, sizeName, hasIcon ? 'icon' : 'blank'].join('_');
 }
@@ -27,7 +26,7 @@ export function getPinImageName({ paletteName, kind, sizeName, hasIcon }) {
  * radius, or undefined.
  */
 export function findNearbyMarker(markers, pressedPoint, zoom) {
-  const pointsPerLonDegree = (TILE_SIZE * 2 ** zoom) / 360;
+  const pointsPerLonDegree = (MAP_TILE_SIZE * 2 ** zoom) / 360;
   const pointsPerLatDegree = pointsPerLonDegree / Math.cos((pressedPoint.lat * Math.PI) / 180);
 
   function measureDistance(marker, upwardOffset) {

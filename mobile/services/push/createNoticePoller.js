@@ -1,13 +1,9 @@
-import { MAX_POLL_TIMEOUT_SECONDS } from '@baeumgil/core';
+import { hasFeedEntries, MAX_POLL_TIMEOUT_SECONDS } from '@baeumgil/core';
 import difference from 'lodash/difference.js';
 
 import { createSubscriptionStorage } from './createSubscriptionStorage.js';
 import { createTaskQueue } from './createTaskQueue.js';
 import { runPollLoop } from './runPollLoop.js';
-
-function hasEvents({ notices, retractedIds }) {
-  return notices.length > 0 || retractedIds.length > 0;
-}
 
 /** The part of `PushService` that reads the notice feed. All topics share one cursor. */
 export function createNoticePoller({ apiClient, keyValueStorage }) {
@@ -18,7 +14,7 @@ export function createNoticePoller({ apiClient, keyValueStorage }) {
   let pollController = null;
 
   async function deliverPage(page, { isBacklog }) {
-    if (!hasEvents(page)) return;
+    if (!hasFeedEntries(page)) return;
     if (messageCallbacks.size === 0) throw new Error('No onMessage callback is registered.');
     for (const callback of messageCallbacks) {
       await callback({ notices: page.notices, retractedIds: page.retractedIds, isBacklog });
@@ -29,7 +25,7 @@ export function createNoticePoller({ apiClient, keyValueStorage }) {
   async function deliverBacklog(topics, cursor = null) {
     const page = await apiClient.getNotices({ topics, cursor });
     await deliverPage(page, { isBacklog: true });
-    return hasEvents(page) ? deliverBacklog(topics, page.nextCursor) : page.nextCursor;
+    return hasFeedEntries(page) ? deliverBacklog(topics, page.nextCursor) : page.nextCursor;
   }
 
   /** Delivers the page after the stored cursor. Resolves to false at the end of the feed. */
@@ -45,7 +41,7 @@ export function createNoticePoller({ apiClient, keyValueStorage }) {
       if (page.nextCursor !== subscription.cursor) {
         await writeSubscription({ ...subscription, cursor: page.nextCursor });
       }
-      return hasEvents(page);
+      return hasFeedEntries(page);
     });
   }
 
